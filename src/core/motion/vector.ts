@@ -1,0 +1,19 @@
+import type { Vector3 } from "../platform/motion";
+
+export function getDotProduct(a: Vector3, b: Vector3): number {
+  return a.x * b.x + a.y * b.y + a.z * b.z;
+}
+
+export function getMagnitude(vector: Vector3): number {
+  return Math.sqrt(getDotProduct(vector, vector));
+}
+
+export function scaleVector(vector: Vector3, factor: number): Vector3 {
+  return { x: vector.x * factor, y: vector.y * factor, z: vector.z * factor };
+}
+
+/** False for the zero vector, and if any component is NaN or infinite. */
+export function hasDirection(vector: Vector3): boolean {
+  const magnitude = getMagnitude(vector);
+  return magnitude > 0 && Number.isFinite(magnitude);
+}
