@@ -1,0 +1,41 @@
+import type { Services } from "../../core/platform/services";
+import {
+  getIdleDeadlineMs,
+  IDLE_WARNING_MS,
+} from "../../core/session/reduceSession";
+import type { Snapshot } from "../../core/state/stateQueue";
+import type { SquatSession } from "../../models/session";
+import type { CueId } from "../../models/sound";
+
+/** Reports progress by touch and sound, because the screen faces the chest during squats. */
+export function playSessionCue(
+  { haptics, sound }: Services,
+  previous: Snapshot,
+  snapshot: Snapshot,
+  endedSession: SquatSession | undefined,
+): void {
+  const cueId =
+    endedSession?.state === "completed"
+      ? "finish"
+      : getProgressCue(previous, snapshot);
+  if (cueId) {
+    haptics.playCue(cueId);
+    sound.playCue(cueId);
+  }
+}
+
+function getProgressCue(previous: Snapshot, snapshot: Snapshot): CueId | null {
+  if (
+    (snapshot.state.session?.reps ?? 0) > (previous.state.session?.reps ?? 0)
+  ) {
+    return "rep";
+  }
+  return isReRingImminent(snapshot) && !isReRingImminent(previous)
+    ? "warning"
+    : null;
+}
+
+function isReRingImminent({ state, nowMs }: Snapshot): boolean {
+  const deadlineMs = getIdleDeadlineMs(state.session);
+  return deadlineMs !== null && deadlineMs - nowMs <= IDLE_WARNING_MS;
+}

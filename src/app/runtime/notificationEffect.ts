@@ -1,0 +1,107 @@
+import { Mutex } from "async-mutex";
+
+import { hasSchedulingFailedAtom } from "../../atoms/faultAtoms";
+import type { NotificationKind } from "../../core/platform/notifications";
+import { getAudibleRing, getWakeUpPrompt } from "../../core/rings/ringQueries";
+import { isDue } from "../../core/rings/ringTiming";
+import { dismissNotifications } from "../../core/scheduling/dismissNotifications";
+import { describeNotifications } from "../../core/scheduling/notificationContent";
+import type { PlannedNotification } from "../../core/scheduling/notificationSeries";
+import {
+  type NotificationSync,
+  SCHEDULER_TIMEOUT_MS,
+} from "../../core/scheduling/notificationSync";
+import type { Snapshot } from "../../core/state/stateQueue";
+import { SECOND_MS } from "../../core/time/units";
+import { withTimeout } from "../../core/time/withTimeout";
+import type { RuntimeContext } from "./types";
+
+/**
+ * While the app's own sound is audible, each follow-up is cancelled this long
+ * before it fires. If the process dies, the next one rings.
+ */
+const SUPPRESSION_LEAD_MS = 5 * SECOND_MS;
+
+type ApplyNotifications = (
+  snapshot: Snapshot,
+  isSoundAudible: boolean,
+) => Promise<void>;
+
+/** Runs outside the state queue, so that a slow scheduler delays no rep and no save. */
+export function createNotificationEffect(
+  { services, store, i18n }: RuntimeContext,
+  sync: NotificationSync,
+): ApplyNotifications {
+  const mutex = new Mutex();
+  let latestRequest: { snapshot: Snapshot; isSoundAudible: boolean } | null =
+    null;
+
+  async function syncPending(
+    { state, plan, nowMs }: Snapshot,
+    isSoundAudible: boolean,
+  ): Promise<void> {
+    const expected = isSoundAudible
+      ? plan.filter(
+          (notification) => getSuppressionMs(notification, nowMs) > nowMs,
+        )
+      : plan;
+    const [{ status }] = await Promise.allSettled([
+      sync.syncNotifications(describeNotifications(state, expected, i18n.t)),
+    ]);
+    store.set(hasSchedulingFailedAtom, status === "rejected");
+  }
+
+  async function dismissObsolete(
+    { state, nowMs, nextDeadlineMs }: Snapshot,
+    isSoundAudible: boolean,
+  ): Promise<void> {
+    if (services.clock.getNowMs() >= nextDeadlineMs) {
+      // The snapshot is out of date, and a notification may just have started to ring.
+      return;
+    }
+    const kinds: NotificationKind[] = [];
+    if (isSoundAudible || !getAudibleRing(state, nowMs)) {
+      kinds.push("ring");
+    }
+    if (!getWakeUpPrompt(state, nowMs)) {
+      kinds.push("wakeUpCheck");
+    }
+    await withTimeout(
+      dismissNotifications(services.scheduler, kinds),
+      SCHEDULER_TIMEOUT_MS,
+    );
+  }
+
+  async function applyLatestRequest(): Promise<void> {
+    if (latestRequest) {
+      const { snapshot, isSoundAudible } = latestRequest;
+      latestRequest = null;
+      // A failed dismissal is repeated with the next snapshot.
+      await Promise.allSettled([
+        syncPending(snapshot, isSoundAudible),
+        dismissObsolete(snapshot, isSoundAudible),
+      ]);
+    }
+  }
+
+  return (snapshot, isSoundAudible) => {
+    latestRequest = { snapshot, isSoundAudible };
+    return mutex.runExclusive(applyLatestRequest);
+  };
+}
+
+/** Returns when the next follow-up must be cancelled while the app's sound is audible, or Infinity. */
+export function getNextSuppressionMs({ plan, nowMs }: Snapshot): number {
+  return Math.min(
+    ...plan
+      .map((notification) => getSuppressionMs(notification, nowMs))
+      .filter((timeMs) => timeMs > nowMs),
+  );
+}
+
+function getSuppressionMs(
+  { ring, fireAtMs }: PlannedNotification,
+  nowMs: number,
+): number {
+  return isDue(ring, nowMs) ? fireAtMs - SUPPRESSION_LEAD_MS : Infinity;
+}

@@ -1,0 +1,11 @@
+import type { TFunction } from "i18next";
+
+import type { RingDetails } from "../../models/ring";
+
+/** Returns the label as typed, or "Alarm" or "Timer" when there is none. */
+export function getRingTitle(
+  { label, source }: Pick<RingDetails, "label" | "source">,
+  t: TFunction,
+): string {
+  return label || t(`sources.${source}`);
+}

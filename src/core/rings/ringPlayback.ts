@@ -1,0 +1,96 @@
+import type { NotificationText } from "../platform/notifications";
+import type { Services } from "../platform/services";
+import { dismissNotifications } from "../scheduling/dismissNotifications";
+import { createSoundLoop } from "../sounds/soundLoop";
+import { SECOND_MS } from "../time/units";
+import { withTimeout } from "../time/withTimeout";
+
+/** How soon a volume that the user lowers during a ring returns to the maximum. */
+const VOLUME_RESET_INTERVAL_MS = SECOND_MS;
+/** A slow scheduler may delay the sound by this much at most. */
+const DISMISS_TIMEOUT_MS = SECOND_MS;
+
+export interface RingPlayback {
+  /** Starts whatever is not running yet. Call it again to retry a refused service. */
+  start(isAppActive: boolean): Promise<void>;
+  /** Whether the app's own sound can be heard, so that a notification would double it. */
+  isAudible(isAppActive: boolean): boolean;
+  hasSoundFailed(): boolean;
+  stop(): void;
+}
+
+interface RingPlaybackOptions {
+  /** The sound to play, followed by its fallbacks. */
+  soundIds: string[];
+  text: NotificationText;
+  /** Called once, when the sound has started or every fallback has failed. */
+  onSoundSettled: () => void;
+}
+
+/** The sound, vibration, volume and foreground service of one ring. */
+export function createRingPlayback(
+  services: Services,
+  { soundIds, text, onSoundSettled }: RingPlaybackOptions,
+): RingPlayback {
+  const { alarmVolume, foregroundService, haptics, scheduler } = services;
+  const soundLoop = createSoundLoop(services.sound, soundIds);
+  let soundState: "pending" | "playing" | "failed" = "pending";
+  let soundStart: Promise<void> | null = null;
+  let serviceStart: Promise<void> | null = null;
+  let isServiceRunning = false;
+  let isStopped = false;
+  let volumeTimer: ReturnType<typeof setInterval> | undefined;
+
+  async function startService(isAppActive: boolean): Promise<void> {
+    isServiceRunning = await foregroundService.start(text, isAppActive);
+    if (!isServiceRunning) {
+      serviceStart = null;
+    }
+  }
+
+  async function startSound(): Promise<void> {
+    alarmVolume.raise();
+    volumeTimer = setInterval(
+      () => alarmVolume.raise(),
+      VOLUME_RESET_INTERVAL_MS,
+    );
+    // A delivered notification plays the same sound. If it cannot be dismissed, both play.
+    await Promise.allSettled([
+      withTimeout(
+        dismissNotifications(scheduler, ["ring"]),
+        DISMISS_TIMEOUT_MS,
+      ),
+    ]);
+    if (isStopped) {
+      return;
+    }
+    haptics.startVibration();
+    soundState = (await soundLoop.start()) ? "playing" : "failed";
+    onSoundSettled();
+  }
+
+  return {
+    async start(isAppActive) {
+      serviceStart ??= startService(isAppActive);
+      if (!isAppActive) {
+        await serviceStart;
+      }
+      // In the background, only a foreground service may play. Without it, the notifications ring.
+      if (!isStopped && (isAppActive || isServiceRunning)) {
+        soundStart ??= startSound();
+        await soundStart;
+      }
+    },
+    isAudible: (isAppActive) =>
+      soundState === "playing" && (isAppActive || isServiceRunning),
+    hasSoundFailed: () => soundState === "failed",
+    stop() {
+      isStopped = true;
+      clearInterval(volumeTimer);
+      soundLoop.stop();
+      haptics.stopVibration();
+      alarmVolume.restore();
+      foregroundService.stop();
+    },
+  };
+}

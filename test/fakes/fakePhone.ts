@@ -1,0 +1,146 @@
+import type { Runtime } from "../../src/app/runtime/types";
+import type {
+  LocalePreferences,
+  Services,
+} from "../../src/core/platform/services";
+import { createFakeClock } from "./fakeClock";
+import {
+  createFakeAlarmVolume,
+  createFakeAlarmWindow,
+  createFakeForegroundService,
+  createFakeHaptics,
+  createFakeSystemSettings,
+} from "./fakeDeviceControls";
+import { createFakeMotionSensor } from "./fakeMotionSensor";
+import { type FakeProcess, startFakeProcess } from "./fakeProcess";
+import { createFakeScheduler, type PlatformName } from "./fakeScheduler";
+import { createFakeSoundPlayer } from "./fakeSoundPlayer";
+import { createFakeStorage } from "./fakeStorage";
+import { createFakeTimePicker } from "./fakeTimePicker";
+import { createListeners } from "./listeners";
+
+export interface FakePhoneOptions {
+  platform?: PlatformName;
+  timeZone?: string;
+  locale?: Partial<LocalePreferences>;
+  /** Services that the app receives instead of the fakes. */
+  overrides?: Partial<Services>;
+}
+
+export type FakePhone = ReturnType<typeof createFakePhone>;
+
+/** Simulates the operating system around the real runtime. Its fakes outlive the app's process. */
+export function createFakePhone({
+  platform = "android",
+  timeZone = "UTC",
+  locale,
+  overrides,
+}: FakePhoneOptions = {}) {
+  const lifecycleListeners = createListeners();
+  const preferences = {
+    languageTags: ["en-GB"],
+    regionCode: "GB",
+    uses24HourClock: true,
+    ...locale,
+  };
+  const clock = createFakeClock(timeZone);
+  const scheduler = createFakeScheduler(platform, clock, handleDelivery);
+  let appProcess: FakeProcess | null = null;
+  let isActive = false;
+
+  const fakes = {
+    alarmVolume: createFakeAlarmVolume(),
+    alarmWindow: createFakeAlarmWindow(),
+    clock,
+    foregroundService: createFakeForegroundService(platform),
+    haptics: createFakeHaptics(),
+    lifecycle: {
+      isActive: () => isActive,
+      subscribe: lifecycleListeners.subscribe,
+    },
+    locale: { preferences, getPreferences: () => preferences },
+    motion: createFakeMotionSensor(),
+    scheduler,
+    sound: createFakeSoundPlayer(),
+    storage: createFakeStorage(),
+    systemSettings: createFakeSystemSettings(platform),
+    timePicker: createFakeTimePicker(),
+  } satisfies Services;
+
+  function launch(): Runtime {
+    appProcess ??= startFakeProcess({ ...fakes, ...overrides });
+    return appProcess.runtime;
+  }
+
+  /** Android starts the app without a screen for a system event. iOS does not. */
+  function runHeadlessTask(): void {
+    if (platform === "android") {
+      launch().reconcile();
+    }
+  }
+
+  function handleDelivery(): void {
+    if (isActive) {
+      scheduler.emitForegroundEvent();
+    } else {
+      runHeadlessTask();
+    }
+  }
+
+  function setActive(value: boolean): void {
+    isActive = value;
+    lifecycleListeners.notify();
+  }
+
+  function kill(): void {
+    appProcess?.kill();
+    appProcess = null;
+    setActive(false);
+  }
+
+  function handleTimeChange(): void {
+    if (isActive) {
+      // The user returns from the system's date settings.
+      setActive(true);
+    }
+    runHeadlessTask();
+    scheduler.fireDue();
+  }
+
+  return {
+    ...fakes,
+    platform,
+    /** Null while the app has no process. */
+    getRuntime: (): Runtime | null => appProcess?.runtime ?? null,
+
+    /** Brings the app to the foreground, and launches it if necessary. */
+    openApp(): Runtime {
+      setActive(true);
+      return launch();
+    },
+    sendToBackground: (): void => setActive(false),
+    /** Removes the app from Recents. Its notifications stay scheduled. */
+    killApp: kill,
+    /** Android's "Force stop": the system alarms are cancelled, but still listed as pending. */
+    forceStopApp(): void {
+      kill();
+      scheduler.delivered.clear();
+      scheduler.pending.forEach(({ id }) => scheduler.disarmedIds.add(id));
+    },
+    /** Powers off for `downtimeMs`, then boots and unlocks. */
+    reboot(downtimeMs = 0): void {
+      kill();
+      scheduler.delivered.clear();
+      clock.offsetMs += downtimeMs;
+      handleTimeChange();
+    },
+    setClock(epochMs: number): void {
+      clock.offsetMs = epochMs - Date.now();
+      handleTimeChange();
+    },
+    setTimeZone(value: string): void {
+      clock.timeZone = value;
+      handleTimeChange();
+    },
+  };
+}
