@@ -1,0 +1,30 @@
+import path from "node:path";
+
+import { getDefaultConfig, mergeConfig } from "@react-native/metro-config";
+
+import { PORT } from "./address";
+
+const defaultConfig = getDefaultConfig(path.resolve(__dirname, "../.."));
+
+export const metroConfig = mergeConfig(defaultConfig, {
+  resolver: {
+    // Metro serves every asset at /assets/<path>, which covers the pages, fonts and sounds.
+    assetExts: [...defaultConfig.resolver.assetExts, "css", "ogg"],
+    platforms: ["web"],
+    resolverMainFields: ["browser", "module", "main"],
+    resolveRequest: (context, moduleName, platform) =>
+      context.resolveRequest(
+        { ...context, preferNativePlatform: false },
+        moduleName === "react-native" ? "react-native-web" : moduleName,
+        platform,
+      ),
+  },
+  server: {
+    port: PORT,
+    rewriteRequestUrl: (url) =>
+      url === "/" ? "/assets/dev/page/index.html" : url,
+  },
+  transformer: {
+    assetRegistryPath: "react-native-web/dist/modules/AssetRegistry",
+  },
+});
