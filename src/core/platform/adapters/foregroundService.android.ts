@@ -6,6 +6,7 @@ import notifee, {
   type NotificationAndroid,
 } from "react-native-notify-kit";
 
+import { withTimeout } from "../../time/withTimeout";
 import type { NotificationText } from "../notifications";
 import type { ForegroundService } from "../services";
 import {
@@ -85,25 +86,21 @@ export function createForegroundService(): ForegroundService {
     text: NotificationText,
     isAppActive: boolean,
   ): Promise<void> {
-    let timeoutId: ReturnType<typeof setTimeout> | undefined;
-    const hasStarted = await new Promise<boolean>((resolve, reject) => {
-      onTaskStart = () => resolve(true);
-      timeoutId = setTimeout(() => resolve(false), START_TIMEOUT_MS);
-      displayNotification(text, isAppActive).catch(reject);
-    }).finally(() => {
-      onTaskStart = null;
-      clearTimeout(timeoutId);
+    const taskStart = new Promise<void>((resolve) => {
+      onTaskStart = resolve;
     });
-    if (!hasStarted) {
-      await stopService();
+    // Rejects if Android refuses the service. Updates the notification of a running one.
+    await withTimeout(displayNotification(text, isAppActive), START_TIMEOUT_MS);
+    if (!finishTask) {
+      await withTimeout(taskStart, START_TIMEOUT_MS).catch(stopService);
     }
   }
 
   return {
     start: (text, isAppActive) =>
       mutex.runExclusive(async () => {
-        const request = finishTask ? displayNotification : startService;
-        await request(text, isAppActive).catch(logError);
+        await startService(text, isAppActive).catch(logError);
+        onTaskStart = null;
         return finishTask !== null;
       }),
     stop: () =>

@@ -5,11 +5,12 @@ import {
   setUpdateIntervalForType,
 } from "react-native-sensors";
 
+import { STANDARD_GRAVITY_MPS2 } from "../../motion/units";
 import type { MotionSensor, Vector3 } from "../motion";
 
 const PLATFORM_OPTIONS = {
   // The library drops a sample that arrives early, so 20 ms would yield less than 50 Hz.
-  android: { intervalMs: 10, unitsPerG: 9.80665 },
+  android: { intervalMs: 10, unitsPerG: STANDARD_GRAVITY_MPS2 },
   ios: { intervalMs: 20, unitsPerG: 1 },
 };
 

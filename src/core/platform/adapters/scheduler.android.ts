@@ -5,6 +5,7 @@ import notifee, {
   TriggerType,
 } from "react-native-notify-kit";
 
+import { FOLLOW_UP_COUNT, FOLLOW_UP_INTERVAL_MS } from "../../rings/ringTiming";
 import { getSound } from "../../sounds/catalog";
 import type {
   NotificationScheduler,
@@ -21,8 +22,6 @@ import NativeAlarm, { type DirectBootRing } from "./specs/NativeAlarmAndroid";
 const PENDING_LIMIT = 200;
 /** A channel's sound, usage and vibration are immutable. Increment this to change one. */
 const CHANNEL_VERSION = 1;
-const DIRECT_BOOT_RING_DURATION_MS = 10 * 60_000;
-const MIN_DIRECT_BOOT_RING_DURATION_MS = 30_000;
 
 function getChannelId(soundId: string | null): string {
   const name = soundId === null ? "default" : `alarm_${getSound(soundId).id}`;
@@ -49,17 +48,17 @@ async function createChannel(
   }
 }
 
+/** The ring lasts as long as its follow-ups would, whether or not they are scheduled. */
 function toDirectBootRing({
   fireAtMs,
   soundId,
   payload,
 }: ScheduledNotification): DirectBootRing {
+  const lastFollowUpMs =
+    payload.dueAtMs + FOLLOW_UP_COUNT * FOLLOW_UP_INTERVAL_MS;
   return {
     startAtMs: fireAtMs,
-    endAtMs: Math.max(
-      payload.dueAtMs + DIRECT_BOOT_RING_DURATION_MS,
-      fireAtMs + MIN_DIRECT_BOOT_RING_DURATION_MS,
-    ),
+    endAtMs: Math.max(lastFollowUpMs, fireAtMs) + FOLLOW_UP_INTERVAL_MS,
     channelId: getChannelId(soundId),
     title: payload.title,
     body: payload.body,
@@ -87,9 +86,5 @@ export const scheduler: NotificationScheduler = {
     );
   },
   saveDirectBootSchedule: (notifications) =>
-    NativeAlarm.saveDirectBootSchedule(
-      notifications
-        .filter(({ payload }) => payload.kind === "ring")
-        .map(toDirectBootRing),
-    ),
+    NativeAlarm.saveDirectBootSchedule(notifications.map(toDirectBootRing)),
 };

@@ -1,6 +1,7 @@
 import notifee, { TriggerType } from "react-native-notify-kit";
 
 import { getSound } from "../../sounds/catalog";
+import { SECOND_MS } from "../../time/units";
 import type { NotificationScheduler } from "../notifications";
 import { baseScheduler, serializePayload } from "./notifyKit";
 
@@ -9,7 +10,7 @@ const PENDING_LIMIT = 60;
 
 /** notify-kit truncates to seconds, and a request whose time has passed never fires. */
 function roundUpToSecond(timestampMs: number): number {
-  return Math.ceil(timestampMs / 1000) * 1000;
+  return Math.ceil(timestampMs / SECOND_MS) * SECOND_MS;
 }
 
 export const scheduler: NotificationScheduler = {
