@@ -4,7 +4,8 @@ import { getDefaultConfig, mergeConfig } from "@react-native/metro-config";
 
 import { PORT } from "./address";
 
-const defaultConfig = getDefaultConfig(path.resolve(__dirname, "../.."));
+const PROJECT_ROOT = path.resolve(__dirname, "../..");
+const defaultConfig = getDefaultConfig(PROJECT_ROOT);
 
 export const metroConfig = mergeConfig(defaultConfig, {
   resolver: {
@@ -27,4 +28,5 @@ export const metroConfig = mergeConfig(defaultConfig, {
   transformer: {
     assetRegistryPath: "react-native-web/dist/modules/AssetRegistry",
   },
+  watchFolders: [PROJECT_ROOT],
 });
