@@ -1,0 +1,42 @@
+import { type ReactElement, useEffect } from "react";
+import {
+  AccessibilityInfo,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from "react-native";
+
+import { spacing } from "../theme/spacing";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+interface InlineMessageProps {
+  text: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A message about the field beside it. A screen reader announces it. */
+export function InlineMessage({
+  text,
+  style,
+}: InlineMessageProps): ReactElement {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  return (
+    <View style={[styles.row, style]}>
+      <Icon name="alert-circle-outline" color="error" size={18} />
+      <Text role="alert" variant="caption" color="error">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingVertical: spacing.xs,
+  },
+});

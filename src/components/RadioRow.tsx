@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+
+import type { IconName } from "./Icon";
+import { Row } from "./Row";
+
+interface RadioRowProps {
+  title: string;
+  description?: string;
+  trailingIcon?: IconName;
+  isSelected: boolean;
+  onPress: () => unknown;
+}
+
+export function RadioRow({
+  isSelected,
+  ...props
+}: RadioRowProps): ReactElement {
+  return (
+    <Row
+      role="radio"
+      aria-checked={isSelected}
+      icon={isSelected ? "radiobox-marked" : "radiobox-blank"}
+      iconColor={isSelected ? "primary" : "outline"}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import {
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+  useRef,
+} from "react";
+import type { StyleProp, ViewStyle } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+
+import type { ColorName } from "../theme/colors";
+import { useColors } from "../theme/themes";
+
+export interface TouchableProps extends Omit<
+  ComponentProps<typeof TouchableRipple>,
+  "children" | "onPress" | "style"
+> {
+  /** If it returns a promise, further presses are ignored until that settles. */
+  onPress: () => unknown;
+  fill?: ColorName;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The base of every control: a pressed state, a role and no double submit. */
+export function Touchable({
+  onPress,
+  fill,
+  style,
+  children,
+  ...props
+}: TouchableProps): ReactElement {
+  const colors = useColors();
+  const isPending = useRef(false);
+
+  function handlePress(): void {
+    if (isPending.current) {
+      return;
+    }
+    const result = onPress();
+    if (result instanceof Promise) {
+      isPending.current = true;
+      result.finally(() => {
+        isPending.current = false;
+      });
+    }
+  }
+
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      rippleColor={colors.ripple}
+      underlayColor={colors.ripple}
+      onPress={handlePress}
+      style={[fill && { backgroundColor: colors[fill] }, style]}
+      {...props}
+    >
+      <>{children}</>
+    </TouchableRipple>
+  );
+}

@@ -1,0 +1,115 @@
+import { useAtomValue } from "jotai";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Pressable } from "react-native-gesture-handler";
+
+import { formatsAtom } from "../../../atoms/deviceAtoms";
+import { ringProblemsAtom } from "../../../atoms/faultAtoms";
+import { Card } from "../../../components/Card";
+import { Icon } from "../../../components/Icon";
+import { Switch } from "../../../components/Switch";
+import { Text } from "../../../components/Text";
+import { TimeText } from "../../../components/TimeText";
+import { formatRepeatDays } from "../../../core/i18n/repeatSummary";
+import { getRingTitle } from "../../../core/i18n/ringTitle";
+import type { Alarm } from "../../../models/alarm";
+import { spacing } from "../../../theme/spacing";
+import { useColors } from "../../../theme/themes";
+import { useAlarmActions } from "../hooks/useAlarmActions";
+import { SkipNextRow } from "./SkipNextRow";
+import { SwipeToDelete } from "./SwipeToDelete";
+
+interface AlarmRowProps {
+  alarm: Alarm;
+}
+
+export function AlarmRow({ alarm }: AlarmRowProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const formats = useAtomValue(formatsAtom);
+  const areNotificationsOff =
+    useAtomValue(ringProblemsAtom).includes("notifications");
+  const { editAlarm, toggleAlarm, toggleSkip, deleteAlarm } = useAlarmActions();
+  const label = getRingTitle({ label: alarm.label, source: "alarm" }, t);
+  const time = formats.formatTime(alarm);
+  const squats = t("common.squats", { count: alarm.squatTarget });
+  const color = alarm.enabled ? "onSurface" : "onSurfaceVariant";
+
+  return (
+    <SwipeToDelete onDelete={() => deleteAlarm(alarm.id)}>
+      <Card>
+        {/* Gesture Handler's Pressable, because a swipe must cancel the press. */}
+        <Pressable
+          role="button"
+          accessibilityHint={t("alarms.editHint")}
+          accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === "delete" && deleteAlarm(alarm.id)
+          }
+          onPress={() => editAlarm(alarm)}
+          style={({ pressed }) => [
+            styles.summary,
+            pressed && { backgroundColor: colors.ripple },
+          ]}
+        >
+          <Text variant="bodyStrong" color={color} style={styles.label}>
+            {label}
+          </Text>
+          <View style={styles.schedule}>
+            <TimeText variant="display" color={color} formattedTime={time} />
+            <Text color="onSurfaceVariant">{` · ${formatRepeatDays(alarm.repeatDays, formats, t)} · ${squats}`}</Text>
+          </View>
+          {alarm.enabled && areNotificationsOff && (
+            <Card fill="errorContainer" style={styles.badge}>
+              <Icon
+                name="bell-off-outline"
+                color="onErrorContainer"
+                size={16}
+              />
+              <Text variant="caption" color="onErrorContainer">
+                {t("alarms.notificationsOffBadge")}
+              </Text>
+            </Card>
+          )}
+        </Pressable>
+        <View style={styles.switch}>
+          <Switch
+            label={`${label}, ${time}`}
+            isOn={alarm.enabled}
+            onChange={(enabled) => toggleAlarm(alarm.id, enabled)}
+          />
+        </View>
+        {alarm.repeatDays.length > 0 && alarm.nextDate !== null && (
+          <SkipNextRow
+            nextDate={alarm.nextDate}
+            skippedDate={alarm.skippedDate}
+            onChange={(isSkipped) => toggleSkip(alarm.id, isSkipped)}
+          />
+        )}
+      </Card>
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.md,
+    gap: spacing.xs,
+  },
+  label: { marginRight: 64 },
+  schedule: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline" },
+  badge: {
+    alignSelf: "flex-start",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    maxWidth: "100%",
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    marginBottom: spacing.xs,
+  },
+  switch: { position: "absolute", top: spacing.sm, right: spacing.md },
+});
