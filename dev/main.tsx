@@ -1,12 +1,24 @@
+import { createPortal } from "react-dom";
 import { createRoot } from "react-dom/client";
 
-import { App } from "../src/app/App";
-import { createFakePhone } from "../test/fakes/fakePhone";
+import { createAppWindow } from "./frame/appWindow";
+import { SystemScreens } from "./frame/SystemScreens";
+import { Panel } from "./panel/Panel";
+import { startSimulator } from "./simulator/simulator";
+import { SimulatorContext } from "./simulator/SimulatorContext";
 
-const phone = createFakePhone({
-  timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-});
+// The bundle runs in the phone-sized iframe, and renders the panel into the page around it.
+const appElement = document.getElementById("app") as HTMLElement;
+const systemElement = document.getElementById("system") as HTMLElement;
+const panelElement = window.parent.document.getElementById(
+  "panel",
+) as HTMLElement;
 
-createRoot(document.getElementById("app") as HTMLElement).render(
-  <App runtime={phone.openApp()} />,
+const simulator = startSimulator(createAppWindow(appElement));
+
+createRoot(systemElement).render(
+  <SimulatorContext value={simulator}>
+    <SystemScreens />
+    {createPortal(<Panel />, panelElement)}
+  </SimulatorContext>,
 );

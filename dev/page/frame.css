@@ -23,6 +23,17 @@ body > [style*="safe-area-inset"] {
   }
 }
 
+/* A phone's scroll bars take no space. */
+* {
+  scrollbar-width: none;
+}
+
+/* frame/fontScaling.ts sets the attribute and both properties. */
+[data-font-scaled] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}
+
 .build-status {
   position: fixed;
   inset: 0;

@@ -5,6 +5,8 @@
     <title>Sunsquat</title>
     <link rel="stylesheet" href="/assets/dev/page/fonts.css" />
     <link rel="stylesheet" href="/assets/dev/page/frame.css" />
+    <link rel="stylesheet" href="/assets/dev/page/systemScreens.css" />
+    <link rel="stylesheet" href="/assets/dev/page/timeWheel.css" />
   </head>
   <body>
     <div id="app"></div>

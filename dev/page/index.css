@@ -13,7 +13,6 @@ body {
   display: flex;
   align-items: center;
   justify-content: center;
-  gap: 40px;
   height: 100dvh;
   margin: 0;
   background: var(--page);
@@ -44,6 +43,7 @@ iframe {
   }
 
   #panel {
-    width: 300px;
+    width: 310px;
+    margin-left: 32px;
   }
 }

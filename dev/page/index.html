@@ -7,6 +7,7 @@
     <link rel="icon" href="/assets/dev/page/favicon.svg" />
     <link rel="stylesheet" href="/assets/dev/page/fonts.css" />
     <link rel="stylesheet" href="/assets/dev/page/index.css" />
+    <link rel="stylesheet" href="/assets/dev/page/panel.css" />
   </head>
   <body>
     <main>

@@ -1,0 +1,3 @@
+export function getMaxFontScale(fontFamily: string, _fontSize: number): number {
+  return fontFamily === "MaterialDesignIcons" ? 1 : Infinity;
+}
