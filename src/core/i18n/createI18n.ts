@@ -1,11 +1,17 @@
 import { createInstance, type i18n } from "i18next";
 
+import de from "./locales/de.json";
 import en from "./locales/en.json";
+import ja from "./locales/ja.json";
 
 export function createI18n(): i18n {
   const instance = createInstance();
   instance.init({
-    resources: { en: { translation: en } },
+    resources: {
+      ja: { translation: ja },
+      en: { translation: en },
+      de: { translation: de },
+    },
     lng: "en",
     fallbackLng: "en",
     initAsync: false,
