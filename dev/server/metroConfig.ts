@@ -5,12 +5,15 @@ import { getDefaultConfig, mergeConfig } from "@react-native/metro-config";
 import { PORT } from "./address";
 
 const PROJECT_ROOT = path.resolve(__dirname, "../..");
+const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, "output");
 const defaultConfig = getDefaultConfig(PROJECT_ROOT);
 
 export const metroConfig = mergeConfig(defaultConfig, {
   resolver: {
     // Metro serves every asset at /assets/<path>, which covers the pages, fonts and sounds.
     assetExts: [...defaultConfig.resolver.assetExts, "css", "ogg"],
+    // The watcher crashes on a directory that is removed at once, as test runs do there.
+    blockList: new RegExp(`^${OUTPUT_DIRECTORY.replace(/\W/g, "\\$&")}`),
     platforms: ["web"],
     resolverMainFields: ["browser", "module", "main"],
     resolveRequest: (context, moduleName, platform) =>
