@@ -26,6 +26,7 @@ export function resolveLanguage(
   }
   return (
     languageTags
+      .map(normalizeLanguageTag)
       .map(matchLanguage)
       .find((language) => language !== undefined) ?? "en"
   );
@@ -37,8 +38,18 @@ export function resolveFormatLocale(
   languageTags: string[],
 ): string {
   return (
-    languageTags.find((tag) => matchLanguage(tag) === language) ?? language
+    languageTags
+      .map(normalizeLanguageTag)
+      .find((tag) => matchLanguage(tag) === language) ?? language
   );
+}
+
+/**
+ * Replaces Android's legacy code for Indonesian, and restores region 419 (Latin America).
+ * react-native-localize reports it as UN, for which Intl uses the formats of Spain.
+ */
+function normalizeLanguageTag(languageTag: string): string {
+  return languageTag.replace(/^in\b/, "id").replace(/-UN$/, "-419");
 }
 
 function matchLanguage(languageTag: string): Language | undefined {
