@@ -1,5 +1,10 @@
+import type {
+  NotificationPayload,
+  ScheduledNotification,
+} from "../../src/core/platform/notifications";
 import type { Alarm, AlarmDraft } from "../../src/models/alarm";
 import { type AppState, INITIAL_STATE } from "../../src/models/appState";
+import type { PendingRing } from "../../src/models/ring";
 import type { SquatSession } from "../../src/models/session";
 import { DEFAULT_SETTINGS, type Settings } from "../../src/models/settings";
 import type { TimerRun } from "../../src/models/timerRun";
@@ -7,6 +12,9 @@ import type { TimerRun } from "../../src/models/timerRun";
 /** A Monday, one minute before the default alarm in UTC. */
 export const NOW = "2027-01-11T06:59:00.000Z";
 export const NOW_MS = Date.parse(NOW);
+
+export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+export const WEEKDAYS = [1, 2, 3, 4, 5];
 
 export function createAlarmDraft(
   overrides: Partial<AlarmDraft> = {},
@@ -33,6 +41,63 @@ export function createAlarm(overrides: Partial<Alarm> = {}): Alarm {
     nextDate: overrides.enabled === false ? null : "2027-01-11",
     skippedDate: null,
     firedDates: [],
+    ...overrides,
+  };
+}
+
+/** Creates "alarm-1" at 07:00, "alarm-2" at 07:01, and so on. */
+export function createAlarms(
+  count: number,
+  overrides: Partial<Alarm> = {},
+): Alarm[] {
+  return Array.from({ length: count }, (_, index) =>
+    createAlarm({
+      id: `alarm-${index + 1}`,
+      hour: 7 + Math.floor(index / 60),
+      minute: index % 60,
+      ...overrides,
+    }),
+  );
+}
+
+export function createNotification(
+  id: string,
+  fireAtMs: number,
+  payload: Partial<NotificationPayload> = {},
+): ScheduledNotification {
+  return {
+    id,
+    fireAtMs,
+    soundId: "morning_bells",
+    payload: {
+      kind: "ring",
+      group: id,
+      dueAtMs: fireAtMs,
+      title: "Alarm",
+      body: "Open Sunsquat and do 5 squats to stop it.",
+      channelName: "Alarm sound: Morning bells",
+      backup: "{}",
+      ...payload,
+    },
+  };
+}
+
+/** The ring of the default alarm. */
+export function createPendingRing(
+  overrides: Partial<PendingRing> = {},
+): PendingRing {
+  return {
+    id: "alarm:alarm-1:2027-01-11",
+    source: "alarm",
+    sourceId: "alarm-1",
+    label: "",
+    target: 5,
+    soundId: "morning_bells",
+    hasWakeUpCheck: false,
+    createdAt: "2027-01-11T07:00:00.000Z",
+    dueAt: "2027-01-11T07:00:00.000Z",
+    occurrenceDate: "2027-01-11",
+    isWakeUpCheck: false,
     ...overrides,
   };
 }

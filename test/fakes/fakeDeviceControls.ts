@@ -53,7 +53,8 @@ export function createFakeForegroundService(platform: PlatformName) {
   return service;
 }
 
-export function createFakeAlarmWindow() {
+/** `setKeepAwake(true)` needs an activity, so it has no effect unless `isAppActive`. */
+export function createFakeAlarmWindow(isAppActive = () => true) {
   const alarmWindow = {
     showsWhenLocked: false,
     keepsAwake: false,
@@ -61,7 +62,7 @@ export function createFakeAlarmWindow() {
       alarmWindow.showsWhenLocked = isEnabled;
     },
     setKeepAwake(isEnabled: boolean): void {
-      alarmWindow.keepsAwake = isEnabled;
+      alarmWindow.keepsAwake = isEnabled && isAppActive();
     },
   };
   return alarmWindow;

@@ -3,6 +3,12 @@ import type {
   LocalePreferences,
   Services,
 } from "../../src/core/platform/services";
+import {
+  getEpochMs,
+  getLocalDate,
+  getTimeOfDay,
+} from "../../src/core/time/timeZone";
+import { MINUTE_MS } from "../../src/core/time/units";
 import { createFakeClock } from "./fakeClock";
 import {
   createFakeAlarmVolume,
@@ -43,6 +49,7 @@ export function createFakePhone({
     uses24HourClock: true,
     ...locale,
   };
+  const deviceLocale = { preferences, getPreferences: () => preferences };
   const clock = createFakeClock(timeZone);
   const scheduler = createFakeScheduler(platform, clock, handleDelivery);
   let appProcess: FakeProcess | null = null;
@@ -50,7 +57,7 @@ export function createFakePhone({
 
   const fakes = {
     alarmVolume: createFakeAlarmVolume(),
-    alarmWindow: createFakeAlarmWindow(),
+    alarmWindow: createFakeAlarmWindow(() => isActive),
     clock,
     foregroundService: createFakeForegroundService(platform),
     haptics: createFakeHaptics(),
@@ -58,7 +65,7 @@ export function createFakePhone({
       isActive: () => isActive,
       subscribe: lifecycleListeners.subscribe,
     },
-    locale: { preferences, getPreferences: () => preferences },
+    locale: deviceLocale,
     motion: createFakeMotionSensor(),
     scheduler,
     sound: createFakeSoundPlayer(),
@@ -107,6 +114,22 @@ export function createFakePhone({
     scheduler.fireDue();
   }
 
+  /** iOS stores a trigger as a wall time without a zone. */
+  function moveTriggersToZone(newTimeZone: string): void {
+    for (const notification of scheduler.pending.values()) {
+      const { fireAtMs } = notification;
+      const minuteStartMs = getEpochMs(
+        getLocalDate(fireAtMs, clock.timeZone),
+        getTimeOfDay(fireAtMs, clock.timeZone),
+        newTimeZone,
+      );
+      scheduler.pending.set(notification.id, {
+        ...notification,
+        fireAtMs: minuteStartMs + (fireAtMs % MINUTE_MS),
+      });
+    }
+  }
+
   return {
     ...fakes,
     platform,
@@ -119,6 +142,12 @@ export function createFakePhone({
       return launch();
     },
     sendToBackground: (): void => setActive(false),
+    /** Lets `durationMs` pass in the background without running the app's timers. */
+    suspendApp(durationMs: number): void {
+      isActive = false;
+      clock.offsetMs += durationMs;
+      scheduler.fireDue();
+    },
     /** Removes the app from Recents. Its notifications stay scheduled. */
     killApp: kill,
     /** Android's "Force stop": the system alarms are cancelled, but still listed as pending. */
@@ -139,6 +168,9 @@ export function createFakePhone({
       handleTimeChange();
     },
     setTimeZone(value: string): void {
+      if (platform === "ios" && value !== clock.timeZone) {
+        moveTriggersToZone(value);
+      }
       clock.timeZone = value;
       handleTimeChange();
     },

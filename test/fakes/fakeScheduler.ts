@@ -5,6 +5,7 @@ import type {
 } from "../../src/core/platform/notifications";
 import type { Clock } from "../../src/core/platform/services";
 import { DAY_MS } from "../../src/core/time/units";
+import { runWithLatency } from "./fakeLatency";
 import { createListeners } from "./listeners";
 
 export type PlatformName = "android" | "ios";
@@ -25,7 +26,11 @@ export interface FakeScheduler extends NotificationScheduler {
   promptAnswer: PermissionStatus;
   /** Makes `schedule` reject, or never settle. */
   scheduleFault: "reject" | "hang" | null;
-  /** The number of `schedule`, `cancel`, `cancelAll` and `dismiss` calls. */
+  /** How long each call takes, except those for the permission. */
+  latencyMs: number;
+  /** How long after its fire time the system delivers a notification. */
+  deliveryDelayMs: number;
+  /** The number of calls that schedule, cancel, dismiss or save. */
   writeCount: number;
   /** Fires what is due, and sets a timer for the rest. Call it after the clock jumps. */
   fireDue(): void;
@@ -48,15 +53,16 @@ export function createFakeScheduler(
   function setTimer(fireAtMs: number): void {
     clearTimeout(timer);
     timerAtMs = fireAtMs;
-    timer = setTimeout(fireDue, Math.min(fireAtMs - clock.getNowMs(), DAY_MS));
+    const delayMs = fireAtMs + scheduler.deliveryDelayMs - clock.getNowMs();
+    timer = setTimeout(fireDue, Math.min(delayMs, DAY_MS));
   }
 
   function fireDue(): void {
-    const nowMs = clock.getNowMs();
+    const latestDueMs = clock.getNowMs() - scheduler.deliveryDelayMs;
     const armed = [...pending.values()]
       .filter(({ id }) => !disarmedIds.has(id))
       .sort((first, second) => first.fireAtMs - second.fireAtMs);
-    const due = armed.filter(({ fireAtMs }) => fireAtMs <= nowMs);
+    const due = armed.filter(({ fireAtMs }) => fireAtMs <= latestDueMs);
     due.forEach(({ id }) => pending.delete(id));
     setTimer(armed[due.length]?.fireAtMs ?? Infinity);
 
@@ -82,6 +88,37 @@ export function createFakeScheduler(
     pending.delete(oldestId);
   }
 
+  function addPending(notification: ScheduledNotification): void {
+    const { id, fireAtMs } = notification;
+    if (fireAtMs <= clock.getNowMs()) {
+      throw new Error(`fireAtMs must be in the future, received ${fireAtMs}`);
+    }
+    pending.delete(id);
+    enforceSystemLimit();
+    pending.set(id, notification);
+    disarmedIds.delete(id);
+    if (fireAtMs < timerAtMs) {
+      setTimer(fireAtMs);
+    }
+  }
+
+  function removeGroup(group: string): void {
+    for (const { id, payload } of [
+      ...pending.values(),
+      ...delivered.values(),
+    ]) {
+      if (payload.group === group) {
+        pending.delete(id);
+        delivered.delete(id);
+      }
+    }
+  }
+
+  async function runWrite(write: () => void): Promise<void> {
+    scheduler.writeCount += 1;
+    await runWithLatency(scheduler.latencyMs, write);
+  }
+
   const scheduler: FakeScheduler = {
     pendingLimit: APP_LIMITS[platform],
     pending,
@@ -92,6 +129,8 @@ export function createFakeScheduler(
     permission: "granted",
     promptAnswer: "granted",
     scheduleFault: null,
+    latencyMs: 0,
+    deliveryDelayMs: 0,
     writeCount: 0,
     fireDue,
     emitForegroundEvent: listeners.notify,
@@ -105,43 +144,22 @@ export function createFakeScheduler(
       if (scheduler.scheduleFault === "reject") {
         throw new Error("Scheduling failed because scheduleFault is reject");
       }
-      if (fireAtMs <= clock.getNowMs()) {
-        throw new Error(`fireAtMs must be in the future, received ${fireAtMs}`);
-      }
-      pending.delete(id);
-      enforceSystemLimit();
-      pending.set(id, { id, fireAtMs, soundId, payload });
-      disarmedIds.delete(id);
-      if (fireAtMs < timerAtMs) {
-        setTimer(fireAtMs);
-      }
+      await runWithLatency(scheduler.latencyMs, () =>
+        addPending({ id, fireAtMs, soundId, payload }),
+      );
     },
-    async cancel(id) {
-      scheduler.writeCount += 1;
-      pending.delete(id);
-    },
-    async cancelAll(group) {
-      scheduler.writeCount += 1;
-      for (const { id, payload } of [
-        ...pending.values(),
-        ...delivered.values(),
-      ]) {
-        if (payload.group === group) {
-          pending.delete(id);
-          delivered.delete(id);
-        }
-      }
-    },
-    async dismiss(id) {
-      scheduler.writeCount += 1;
-      delivered.delete(id);
-    },
-    getPending: async () => [...pending.values()],
-    getDelivered: async () => [...delivered.values()],
-    async saveDirectBootSchedule(notifications) {
-      scheduler.directBootSchedule =
-        platform === "android" ? notifications : [];
-    },
+    cancel: (id) => runWrite(() => pending.delete(id)),
+    cancelAll: (group) => runWrite(() => removeGroup(group)),
+    dismiss: (id) => runWrite(() => delivered.delete(id)),
+    getPending: () =>
+      runWithLatency(scheduler.latencyMs, () => [...pending.values()]),
+    getDelivered: () =>
+      runWithLatency(scheduler.latencyMs, () => [...delivered.values()]),
+    saveDirectBootSchedule: (notifications) =>
+      runWrite(() => {
+        scheduler.directBootSchedule =
+          platform === "android" ? notifications : [];
+      }),
     permissionStatus: async () => scheduler.permission,
     async requestPermission() {
       if (scheduler.permission === "undetermined") {

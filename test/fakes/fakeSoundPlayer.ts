@@ -1,4 +1,5 @@
 import type { CueId } from "../../src/models/sound";
+import { runWithLatency } from "./fakeLatency";
 
 export function createFakeSoundPlayer() {
   const player = {
@@ -8,9 +9,11 @@ export function createFakeSoundPlayer() {
     cues: [] as CueId[],
     /** Makes loading a sound reject, or never settle. */
     loadFaults: {} as Record<string, "reject" | "hang">,
+    /** How long a sound takes to load. */
+    latencyMs: 0,
 
     async play(soundId: string): Promise<void> {
-      player.calls.push(`play:${soundId}`);
+      const callCount = player.calls.push(`play:${soundId}`);
       player.playingSoundId = null;
       if (player.loadFaults[soundId] === "hang") {
         await new Promise(() => {});
@@ -18,7 +21,12 @@ export function createFakeSoundPlayer() {
       if (player.loadFaults[soundId] === "reject") {
         throw new Error(`Sound ${soundId} failed to load`);
       }
-      player.playingSoundId = soundId;
+      await runWithLatency(player.latencyMs, () => {
+        // A later `play` or `stop` discards the load.
+        if (player.calls.length === callCount) {
+          player.playingSoundId = soundId;
+        }
+      });
     },
     stop(): void {
       player.calls.push("stop");

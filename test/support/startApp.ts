@@ -1,7 +1,14 @@
+import type { Atom } from "jotai";
+
 import { appStateAtom } from "../../src/atoms/stateAtoms";
 import type { AppEvent } from "../../src/core/state/reduceAppState";
 import type { SquatSession } from "../../src/models/session";
-import { createAppState, NOW, type StateOverrides } from "../fakes/factories";
+import {
+  createAlarm,
+  createAppState,
+  NOW,
+  type StateOverrides,
+} from "../fakes/factories";
 import {
   createFakePhone,
   type FakePhone,
@@ -40,6 +47,22 @@ export async function startApp(setup?: PhoneSetup) {
   return phone;
 }
 
+/** Starts the app and waits until 07:00, when the default alarm rings. */
+export async function startRinging({ state, ...setup }: PhoneSetup = {}) {
+  const phone = await startApp({
+    ...setup,
+    state: { alarms: [createAlarm()], ...state },
+  });
+  await advanceClock(60_000);
+  return phone;
+}
+
+/** Brings the app to the foreground, launching it if it was killed. */
+export async function openApp(phone: FakePhone) {
+  phone.openApp();
+  await advanceClock();
+}
+
 /** Runs the timers of the next `durationMs` and all the work that they start. */
 export async function advanceClock(durationMs = 0) {
   await jest.advanceTimersByTimeAsync(durationMs);
@@ -59,12 +82,23 @@ export async function countReps(phone: FakePhone, repCount: number) {
   }
 }
 
+export function getAtomValue<Value>(phone: FakePhone, atom: Atom<Value>) {
+  return phone.getRuntime()!.store.get(atom);
+}
+
 export function getState(phone: FakePhone) {
-  return phone.getRuntime()!.store.get(appStateAtom);
+  return getAtomValue(phone, appStateAtom);
 }
 
 export function readStoredValue(phone: FakePhone, key: string) {
   return JSON.parse(phone.storage.entries[key] ?? "null");
+}
+
+/** Lists the ISO fire times of the notifications that have been displayed. */
+export function listFiredTimes(phone: FakePhone) {
+  return phone.scheduler.firedLog.map(({ fireAtMs }) =>
+    new Date(fireAtMs).toISOString(),
+  );
 }
 
 /** Lists the ISO fire times of the pending notifications whose id starts with `idPrefix`. */
