@@ -45,20 +45,26 @@ export function createNotificationEffect(
           (notification) => getSuppressionMs(notification, nowMs) > nowMs,
         )
       : plan;
+    const isSuperseded = (): boolean => latestRequest !== null;
     const [{ status }] = await Promise.allSettled([
-      sync.syncNotifications(describeNotifications(state, expected, i18n.t)),
+      sync.syncNotifications(
+        describeNotifications(state, expected, i18n.t),
+        isSuperseded,
+      ),
     ]);
-    store.set(hasSchedulingFailedAtom, status === "rejected");
+    // A superseded sync stops early, so its success proves nothing.
+    if (status === "rejected" || !isSuperseded()) {
+      store.set(hasSchedulingFailedAtom, status === "rejected");
+    }
   }
 
   async function dismissObsolete(
     { state, nowMs, nextDeadlineMs }: Snapshot,
     isSoundAudible: boolean,
   ): Promise<void> {
-    if (services.clock.getNowMs() >= nextDeadlineMs) {
-      // The snapshot is out of date, and a notification may just have started to ring.
-      return;
-    }
+    // After the snapshot's deadline, a notification may just have started to ring.
+    const isOutdated = (): boolean =>
+      services.clock.getNowMs() >= nextDeadlineMs;
     const kinds: NotificationKind[] = [];
     if (isSoundAudible || !getAudibleRing(state, nowMs)) {
       kinds.push("ring");
@@ -67,26 +73,27 @@ export function createNotificationEffect(
       kinds.push("wakeUpCheck");
     }
     await withTimeout(
-      dismissNotifications(services.scheduler, kinds),
+      dismissNotifications(services.scheduler, kinds, isOutdated),
       SCHEDULER_TIMEOUT_MS,
     );
   }
 
-  async function applyLatestRequest(): Promise<void> {
-    if (latestRequest) {
+  /** Includes the requests that arrive meanwhile, so that a headless task outlasts the last sync. */
+  async function syncLatestRequests(): Promise<void> {
+    while (latestRequest) {
       const { snapshot, isSoundAudible } = latestRequest;
       latestRequest = null;
-      // A failed dismissal is repeated with the next snapshot.
-      await Promise.allSettled([
-        syncPending(snapshot, isSoundAudible),
-        dismissObsolete(snapshot, isSoundAudible),
-      ]);
+      await syncPending(snapshot, isSoundAudible);
     }
   }
 
-  return (snapshot, isSoundAudible) => {
+  return async (snapshot, isSoundAudible) => {
     latestRequest = { snapshot, isSoundAudible };
-    return mutex.runExclusive(applyLatestRequest);
+    await Promise.all([
+      mutex.runExclusive(syncLatestRequests),
+      // A dismissal stops a sound, so it waits for no sync. The next snapshot repeats a failed one.
+      Promise.allSettled([dismissObsolete(snapshot, isSoundAudible)]),
+    ]);
   };
 }
 

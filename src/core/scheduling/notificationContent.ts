@@ -19,15 +19,24 @@ export function describeNotifications(
   plan: PlannedNotification[],
   t: TFunction,
 ): ScheduledNotification[] {
-  // A ring's follow-ups share its payload, so it is translated once.
+  // This runs after every rep. An alarm's occurrences share its text, and a
+  // ring's follow-ups share its payload, so each is built once.
+  const texts: Record<string, NotificationText> = {};
   const payloads: Record<string, NotificationPayload> = {};
-  return plan.map((notification) => {
-    const { id, fireAtMs, kind, ring } = notification;
-    const payload = (payloads[`${kind}:${ring.id}`] ??= createPayload(
-      state,
-      notification,
-      t,
-    ));
+
+  function getRingText(ring: RingDetails): NotificationText {
+    const key = `${ring.source}:${ring.target}:${ring.soundId}:${ring.label}`;
+    return (texts[key] ??= describeRing(ring, t));
+  }
+
+  return plan.map(({ id, fireAtMs, kind, ring }) => {
+    const payload = (payloads[`${kind}:${ring.id}`] ??= {
+      ...(kind === "ring" ? getRingText(ring) : describeWakeUpCheck(t)),
+      kind,
+      group: ring.id,
+      dueAtMs: getDueMs(ring),
+      backup: serializeBackup(state, ring),
+    });
     return {
       id,
       fireAtMs,
@@ -44,20 +53,6 @@ export function describeForegroundService(
   return {
     ...describeRing(ring, t),
     channelName: t("notifications.ringingChannel"),
-  };
-}
-
-function createPayload(
-  state: AppState,
-  { kind, ring }: PlannedNotification,
-  t: TFunction,
-): NotificationPayload {
-  return {
-    ...(kind === "ring" ? describeRing(ring, t) : describeWakeUpCheck(t)),
-    kind,
-    group: ring.id,
-    dueAtMs: getDueMs(ring),
-    backup: serializeBackup(state, ring),
   };
 }
 

@@ -10,6 +10,8 @@ import {
 } from "../rings/ringTiming";
 import { getIdleDeadlineMs } from "../session/reduceSession";
 
+const IDLE_ID_SUFFIX = ":idle";
+
 export interface PlannedNotification {
   id: string;
   fireAtMs: number;
@@ -61,9 +63,14 @@ export function listReRings(
     return followUps;
   }
   return [
-    { id: `${ring.id}:idle`, fireAtMs: deadlineMs, kind: "ring", ring },
+    { id: ring.id + IDLE_ID_SUFFIX, fireAtMs: deadlineMs, kind: "ring", ring },
     ...followUps,
   ];
+}
+
+/** Whether `id` is that of the notification at a session's idle deadline. */
+export function isIdleNotification(id: string): boolean {
+  return id.endsWith(IDLE_ID_SUFFIX);
 }
 
 function listIntervals(

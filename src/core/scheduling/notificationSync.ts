@@ -1,16 +1,28 @@
 import type {
+  NotificationRecord,
   NotificationScheduler,
   ScheduledNotification,
 } from "../platform/notifications";
 import type { Clock } from "../platform/services";
-import { SECOND_MS } from "../time/units";
+import { MINUTE_MS, SECOND_MS } from "../time/units";
 import { withTimeout } from "../time/withTimeout";
+import { createDirectBootSaver } from "./directBootSchedule";
+import { diffNotifications } from "./notificationDiff";
+import { createPendingNotifications } from "./pendingNotifications";
 
 export const SCHEDULER_TIMEOUT_MS = 5 * SECOND_MS;
+/** A full sync makes hundreds of native calls, so groups that are due within this time go first. */
+const URGENT_WINDOW_MS = MINUTE_MS;
 
 export interface NotificationSync {
-  /** Makes the pending notifications equal `expected`. Rejects when a call fails or times out. */
-  syncNotifications(expected: ScheduledNotification[]): Promise<void>;
+  /**
+   * Makes the pending notifications equal `expected`. Rejects when a call fails or
+   * times out. Once `isSuperseded` returns true, only urgent groups are completed.
+   */
+  syncNotifications(
+    expected: ScheduledNotification[],
+    isSuperseded?: () => boolean,
+  ): Promise<void>;
   /** Makes the next sync read the pending list instead of assuming it. */
   requestVerification(): void;
   /** Makes the next sync recreate every notification, as the first one does. */
@@ -21,116 +33,85 @@ export function createNotificationSync(
   scheduler: NotificationScheduler,
   clock: Clock,
 ): NotificationSync {
-  // The pending notifications by id. Null marks one that must be recreated: a
-  // listed id does not prove that the system still holds its alarm.
-  let pending = new Map<string, ScheduledNotification | null>();
+  const pending = createPendingNotifications(
+    scheduler,
+    clock,
+    SCHEDULER_TIMEOUT_MS,
+  );
+  const saveDirectBootSchedule = createDirectBootSaver(scheduler);
   let needsVerification = true;
   let needsRecreation = false;
-  let isDirectBootScheduleStale = true;
 
   async function refreshPending(): Promise<void> {
     if (needsRecreation) {
       needsRecreation = false;
-      pending = new Map([...pending.keys()].map((id) => [id, null]));
+      pending.invalidateEntries();
     }
     if (needsVerification) {
       needsVerification = false;
-      const records = await withTimeout(
-        scheduler.getPending(),
-        SCHEDULER_TIMEOUT_MS,
-      );
-      pending = new Map(records.map(({ id }) => [id, pending.get(id) ?? null]));
+      await pending.reloadEntries();
     }
   }
 
-  async function scheduleNotification(
-    notification: ScheduledNotification,
-  ): Promise<void> {
-    const { id, fireAtMs, soundId, payload } = notification;
-    pending.set(id, null);
-    try {
-      await withTimeout(
-        scheduler.schedule(id, fireAtMs, soundId, payload),
-        SCHEDULER_TIMEOUT_MS,
-      );
-      pending.set(id, notification);
-    } catch (error) {
-      // The scheduler rejects a time that passed after planning. The running app rings for it.
-      if (fireAtMs > clock.getNowMs()) {
-        throw error;
-      }
-    }
-  }
-
-  async function cancelNotifications(ids: string[]): Promise<void> {
-    for (const id of ids) {
-      pending.set(id, null);
-      await withTimeout(scheduler.cancel(id), SCHEDULER_TIMEOUT_MS);
-      pending.delete(id);
-    }
-  }
-
+  /** Schedules before it cancels, so that a kill in between leaves something to ring. */
   async function applyDifference(
     expected: ScheduledNotification[],
+    isSuperseded: () => boolean,
   ): Promise<void> {
-    const expectedIds = new Set(expected.map(({ id }) => id));
-    const obsoleteIds = [...pending.keys()].filter(
-      (id) => !expectedIds.has(id),
-    );
-    const changed = expected.filter(
-      (notification) =>
-        !isUnchanged(notification, pending.get(notification.id)),
-    );
-    isDirectBootScheduleStale ||= obsoleteIds.length > 0 || changed.length > 0;
+    const nowMs = clock.getNowMs();
+    const diff = diffNotifications(pending.entries, expected, nowMs);
+    const changed = splitByUrgency(diff.changed, nowMs);
+    const obsolete = splitByUrgency(diff.obsolete, nowMs);
 
-    // Scheduling comes first, so that a kill in between leaves something to
-    // ring. At the limit, each new notification needs one cancellation.
-    try {
-      for (const notification of changed) {
-        if (
-          !pending.has(notification.id) &&
-          pending.size >= scheduler.pendingLimit
-        ) {
-          await cancelNotifications(obsoleteIds.splice(-1));
-        }
-        await scheduleNotification(notification);
+    async function scheduleWithinLimit(
+      notification: ScheduledNotification,
+    ): Promise<void> {
+      if (
+        !pending.entries.has(notification.id) &&
+        pending.entries.size >= scheduler.pendingLimit
+      ) {
+        const records =
+          obsolete.later.length > 0 ? obsolete.later : obsolete.urgent;
+        await pending.cancelNotifications(records.splice(-1));
       }
-    } catch (error) {
-      // During a ring, its obsolete notifications replace those that failed.
-      const isRinging = expected.some(
-        ({ payload }) => payload.dueAtMs <= clock.getNowMs(),
-      );
-      await cancelNotifications(isRinging ? [] : obsoleteIds);
-      throw error;
+      await pending.scheduleNotification(notification);
     }
-    await cancelNotifications(obsoleteIds);
-  }
 
-  async function saveDirectBootSchedule(
-    expected: ScheduledNotification[],
-  ): Promise<void> {
-    const rings = expected
-      .filter(({ payload }) => payload.kind === "ring")
-      .sort((first, second) => first.fireAtMs - second.fireAtMs);
-    await withTimeout(
-      scheduler.saveDirectBootSchedule(rings),
-      SCHEDULER_TIMEOUT_MS,
-    );
-    isDirectBootScheduleStale = false;
+    // If this fails, the ring's obsolete notifications stay in place of the new ones.
+    for (const notification of changed.urgent) {
+      await scheduleWithinLimit(notification);
+    }
+    await pending.cancelNotifications(obsolete.urgent.splice(0));
+
+    try {
+      for (const notification of changed.later) {
+        if (!isSuperseded()) {
+          await scheduleWithinLimit(notification);
+        }
+      }
+    } finally {
+      for (const record of obsolete.later) {
+        if (!isSuperseded()) {
+          await pending.cancelNotifications([record]);
+        }
+      }
+    }
   }
 
   return {
-    async syncNotifications(expected) {
+    async syncNotifications(expected, isSuperseded = () => false) {
       try {
         await refreshPending();
-        await applyDifference(expected);
-        if (isDirectBootScheduleStale) {
-          await saveDirectBootSchedule(expected);
-        }
+        await applyDifference(expected, isSuperseded);
       } catch (error) {
         // A call that timed out may still take effect.
         needsVerification = true;
         throw error;
+      } finally {
+        await withTimeout(
+          saveDirectBootSchedule(expected),
+          SCHEDULER_TIMEOUT_MS,
+        );
       }
     },
     requestVerification() {
@@ -142,15 +123,13 @@ export function createNotificationSync(
   };
 }
 
-function isUnchanged(
-  expected: ScheduledNotification,
-  actual: ScheduledNotification | null | undefined,
-): boolean {
-  return (
-    expected.fireAtMs === actual?.fireAtMs &&
-    expected.soundId === actual.soundId &&
-    expected.payload.title === actual.payload.title &&
-    expected.payload.body === actual.payload.body &&
-    expected.payload.backup === actual.payload.backup
-  );
+function splitByUrgency<Item extends NotificationRecord>(
+  items: Item[],
+  nowMs: number,
+): { urgent: Item[]; later: Item[] } {
+  const limitMs = nowMs + URGENT_WINDOW_MS;
+  return {
+    urgent: items.filter(({ payload }) => payload.dueAtMs <= limitMs),
+    later: items.filter(({ payload }) => payload.dueAtMs > limitMs),
+  };
 }
