@@ -74,6 +74,8 @@ function createBackup(state: AppState, ring: PendingRing): Backup {
         skippedDate: null,
         firedDates: [],
       },
+      // Once an occurrence has fallen due, its alarm no longer produces it.
+      ring: hasId(state.pendingRings, ring.id) ? ring : undefined,
     };
   }
   const timerRun = state.timerRuns.find(({ id }) => id === ring.sourceId);

@@ -45,7 +45,7 @@ function queueDueAlarms(
       missedAlarms = addMissedAlarm(missedAlarms, supersededRing);
     }
     if (dueRing) {
-      pendingRings = sortByDueTime([...pendingRings, dueRing]);
+      pendingRings = queueRing(pendingRings, dueRing);
     }
     return alarm;
   });
@@ -62,8 +62,15 @@ function queueDueTimer(state: AppState, nowMs: number): AppState {
   return {
     ...state,
     timerRuns: [{ ...run, state: "ringing" }, ...olderRuns],
-    pendingRings: sortByDueTime([...state.pendingRings, ring]),
+    pendingRings: queueRing(state.pendingRings, ring),
   };
+}
+
+/** An alarm or timer that is restored from a backup can fall due a second time. */
+function queueRing(rings: PendingRing[], ring: PendingRing): PendingRing[] {
+  return rings.some(({ id }) => id === ring.id)
+    ? rings
+    : sortByDueTime([...rings, ring]);
 }
 
 /** A ring does not expire while it waits for an open session. */

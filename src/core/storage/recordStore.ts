@@ -1,5 +1,10 @@
 import type { Clock, KeyValueStorage } from "../platform/services";
+import { SECOND_MS } from "../time/units";
+import { withTimeout } from "../time/withTimeout";
 import { FORMAT_VERSION, FORMAT_VERSION_KEY, getQuarantineKey } from "./keys";
+
+/** Writes have no timeout, because one that is reported as failed must not take effect later. */
+const READ_TIMEOUT_MS = 15 * SECOND_MS;
 
 /** JSON records by key. It never overwrites a corrupt record without keeping a copy. */
 export interface RecordStore {
@@ -22,12 +27,11 @@ export function createRecordStore(
   >();
 
   return {
-    readTexts: (keys) => storage.getMany(keys),
+    readTexts: (keys) => withTimeout(storage.getMany(keys), READ_TIMEOUT_MS),
 
     async listKeys(prefix) {
-      return (await storage.getAllKeys()).filter((key) =>
-        key.startsWith(prefix),
-      );
+      const keys = await withTimeout(storage.getAllKeys(), READ_TIMEOUT_MS);
+      return keys.filter((key) => key.startsWith(prefix));
     },
 
     queueRepair(key, corruptText, repairedValue) {

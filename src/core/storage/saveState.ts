@@ -18,11 +18,13 @@ export async function saveState(
     ? await createEmptyHistory(store)
     : {};
   const recorded = await recordSessions(store, state);
-  const result = store.hasQueuedRepairs()
+  const isRepairing = store.hasQueuedRepairs();
+  const result = isRepairing
     ? { ...recorded.state, hasQuarantineNotice: true }
     : recorded.state;
+  // Recovering one record can change another, so a repair writes all of them.
   const changedEntries = STATE_FIELDS.filter(
-    (field) => result[field] !== storedState[field],
+    (field) => isRepairing || result[field] !== storedState[field],
   ).map((field) => [getStateKey(field), result[field]]);
 
   await store.writeValues({
