@@ -15,7 +15,9 @@ export function clampDeadlines(state: AppState, nowMs: number): AppState {
   );
   return {
     ...state,
-    session: state.session && clampSession(state.session, nowMs),
+    session:
+      state.session &&
+      clampIdleDeadline(clampStart(state.session, nowMs), nowMs),
     timerRuns: mapItems(state.timerRuns, (run) => clampRun(run, nowMs)),
     pendingRings:
       pendingRings === state.pendingRings
@@ -24,7 +26,14 @@ export function clampDeadlines(state: AppState, nowMs: number): AppState {
   };
 }
 
-function clampSession(session: SquatSession, nowMs: number): SquatSession {
+/** The session's duration, its age and its re-ring series all count from `startedAt`. */
+function clampStart(session: SquatSession, nowMs: number): SquatSession {
+  return Date.parse(session.startedAt) > nowMs
+    ? { ...session, startedAt: toInstant(nowMs) }
+    : session;
+}
+
+function clampIdleDeadline(session: SquatSession, nowMs: number): SquatSession {
   const deadlineMs = getIdleDeadlineMs(session);
   const latestMs = nowMs + IDLE_TIMEOUT_MS;
   return deadlineMs !== null && deadlineMs > latestMs

@@ -1,5 +1,6 @@
 import type { AppState } from "../../models/appState";
 import { getDueMs, getExpiryMs, getPromptMs } from "../rings/ringTiming";
+import { listReRings } from "../scheduling/notificationSeries";
 import { getIdleDeadlineMs, IDLE_WARNING_MS } from "../session/reduceSession";
 import { getEpochMs } from "../time/timeZone";
 import { getEndMs } from "../timer/timerRun";
@@ -11,9 +12,11 @@ export function getNextDeadlineMs(
   timeZone: string,
 ): number {
   const idleDeadlineMs = getIdleDeadlineMs(state.session) ?? Infinity;
+  // Each re-ring that passes makes room for another at the end of the series.
+  const [nextReRing] = state.session ? listReRings(state.session, nowMs) : [];
   const deadlinesMs = [
     idleDeadlineMs - IDLE_WARNING_MS,
-    idleDeadlineMs,
+    nextReRing?.fireAtMs ?? Infinity,
     ...state.alarms.flatMap((alarm) =>
       [alarm.nextDate, alarm.skippedDate].map((date) =>
         date ? getEpochMs(date, alarm, timeZone) : Infinity,

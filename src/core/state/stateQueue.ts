@@ -149,8 +149,19 @@ export function createStateQueue(
     return true;
   }
 
+  function enqueue(event?: AppEvent): Promise<boolean> {
+    // An event for a session that ends in the meantime must not reach the next one.
+    const targetSession =
+      event && isSessionEvent(event) ? states?.current.session : null;
+    return mutex.runExclusive(() => {
+      const isStale =
+        targetSession && targetSession.id !== states?.current.session?.id;
+      return processEvent(isStale ? undefined : event);
+    });
+  }
+
   return {
-    enqueue: (event) => mutex.runExclusive(() => processEvent(event)),
+    enqueue,
     readRecords: (read) =>
       mutex.runExclusive(async () => {
         const result = await read(store);
