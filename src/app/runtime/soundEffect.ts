@@ -39,15 +39,20 @@ export function createSoundEffect(
       if (ring?.soundId !== current?.soundId) {
         stop();
       }
+      if (!isAppActive) {
+        preview?.stop();
+      }
       if (ring) {
+        const text = describeForegroundService(ring, i18n.t);
         current ??= {
           soundId: ring.soundId,
           playback: createRingPlayback(services, {
             soundIds: [ring.soundId, state.settings.defaultSoundId],
-            text: describeForegroundService(ring, i18n.t),
+            text,
             onSoundSettled,
           }),
         };
+        current.playback.setText(text);
       }
       store.set(
         hasSoundFailedAtom,

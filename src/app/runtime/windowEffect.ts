@@ -1,5 +1,6 @@
 import { atom } from "jotai";
 
+import { isAppActiveAtom } from "../../atoms/deviceAtoms";
 import {
   isRingDueAtom,
   isSessionRouteRequiredAtom,
@@ -10,7 +11,10 @@ import type { RuntimeContext } from "./types";
 const showsWhenLockedAtom = atom(
   (get) => get(isRingDueAtom) || get(isSessionRouteRequiredAtom),
 );
-const keepsAwakeAtom = atom((get) => get(sessionAtom) !== null);
+/** Android sets the flag on the current activity, which a headless launch does not have. */
+const keepsAwakeAtom = atom(
+  (get) => get(sessionAtom) !== null && get(isAppActiveAtom),
+);
 
 /** Shows only the session's screens over the lock screen, and keeps them lit. */
 export function subscribeAlarmWindow({

@@ -13,6 +13,8 @@ const DISMISS_TIMEOUT_MS = SECOND_MS;
 export interface RingPlayback {
   /** Starts whatever is not running yet. Call it again to retry a refused service. */
   start(isAppActive: boolean): Promise<void>;
+  /** Makes the next `start` show `text`, for a ring that continues the previous one's sound. */
+  setText(text: NotificationText): void;
   /** Whether the app's own sound can be heard, so that a notification would double it. */
   isAudible(isAppActive: boolean): boolean;
   hasSoundFailed(): boolean;
@@ -23,7 +25,7 @@ interface RingPlaybackOptions {
   /** The sound to play, followed by its fallbacks. */
   soundIds: string[];
   text: NotificationText;
-  /** Called once, when the sound has started or every fallback has failed. */
+  /** Called when the sound has started or every fallback has failed. */
   onSoundSettled: () => void;
 }
 
@@ -33,7 +35,10 @@ export function createRingPlayback(
   { soundIds, text, onSoundSettled }: RingPlaybackOptions,
 ): RingPlayback {
   const { alarmVolume, foregroundService, haptics, scheduler } = services;
-  const soundLoop = createSoundLoop(services.sound, soundIds);
+  const soundLoop = createSoundLoop(services.sound, soundIds, () =>
+    settleSound(true),
+  );
+  let serviceText = text;
   let soundState: "pending" | "playing" | "failed" = "pending";
   let soundStart: Promise<void> | null = null;
   let serviceStart: Promise<void> | null = null;
@@ -41,8 +46,13 @@ export function createRingPlayback(
   let isStopped = false;
   let volumeTimer: ReturnType<typeof setInterval> | undefined;
 
+  function settleSound(isPlaying: boolean): void {
+    soundState = isPlaying ? "playing" : "failed";
+    onSoundSettled();
+  }
+
   async function startService(isAppActive: boolean): Promise<void> {
-    isServiceRunning = await foregroundService.start(text, isAppActive);
+    isServiceRunning = await foregroundService.start(serviceText, isAppActive);
     if (!isServiceRunning) {
       serviceStart = null;
     }
@@ -65,8 +75,7 @@ export function createRingPlayback(
       return;
     }
     haptics.startVibration();
-    soundState = (await soundLoop.start()) ? "playing" : "failed";
-    onSoundSettled();
+    settleSound(await soundLoop.start());
   }
 
   return {
@@ -79,6 +88,15 @@ export function createRingPlayback(
       if (!isStopped && (isAppActive || isServiceRunning)) {
         soundStart ??= startSound();
         await soundStart;
+      }
+    },
+    setText(nextText) {
+      if (
+        nextText.title !== serviceText.title ||
+        nextText.body !== serviceText.body
+      ) {
+        serviceText = nextText;
+        serviceStart = null;
       }
     },
     isAudible: (isAppActive) =>
