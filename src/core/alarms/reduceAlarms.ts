@@ -36,7 +36,10 @@ export function reduceAlarms(
     case "alarmSaved": {
       const alarm = applyDraft(
         alarms,
-        alarmDraftSchema.parse(event.draft),
+        alarmDraftSchema.parse({
+          ...event.draft,
+          label: event.draft.label.trim(),
+        }),
         nowMs,
       );
       return upsertAlarm(alarms, updateNextDate(alarm, nowMs, timeZone));

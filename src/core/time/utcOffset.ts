@@ -5,6 +5,15 @@ interface ZoneCache {
   offsetsByEpochMs: Map<number, number>;
 }
 
+const WALL_TIME_OPTIONS: Intl.DateTimeFormatOptions = {
+  hour12: false,
+  year: "numeric",
+  month: "numeric",
+  day: "numeric",
+  hour: "numeric",
+  minute: "numeric",
+};
+
 const zoneCaches = new Map<string, ZoneCache>();
 
 /** Returns how far the wall time in `timeZone` is ahead of UTC at `epochMs`. */
@@ -46,17 +55,20 @@ function toWallMs(parts: Intl.DateTimeFormatPart[]): number {
 function getZoneCache(timeZone: string): ZoneCache {
   let cache = zoneCaches.get(timeZone);
   if (!cache) {
-    const formatter = new Intl.DateTimeFormat("en-US", {
-      timeZone,
-      hour12: false,
-      year: "numeric",
-      month: "numeric",
-      day: "numeric",
-      hour: "numeric",
-      minute: "numeric",
-    });
-    cache = { formatter, offsetsByEpochMs: new Map() };
+    cache = {
+      formatter: createFormatter(timeZone),
+      offsetsByEpochMs: new Map(),
+    };
     zoneCaches.set(timeZone, cache);
   }
   return cache;
+}
+
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat("en-US", { ...WALL_TIME_OPTIONS, timeZone });
+  } catch {
+    // `Intl` rejects some ids that a phone reports, such as GMT+05:30. Its default is the phone's zone.
+    return new Intl.DateTimeFormat("en-US", WALL_TIME_OPTIONS);
+  }
 }
