@@ -4,7 +4,10 @@ import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { I18nextProvider } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from "react-native-safe-area-context";
 
 import { runtimeAtom } from "../atoms/runtimeAtoms";
 import { loadStatusAtom } from "../atoms/stateAtoms";
@@ -24,7 +27,7 @@ export function App({ runtime }: AppProps): ReactElement {
     <GestureHandlerRootView style={styles.root}>
       <StoreProvider store={runtime.store}>
         <I18nextProvider i18n={runtime.i18n}>
-          <SafeAreaProvider>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <AppTheme>
               <AppContent />
             </AppTheme>

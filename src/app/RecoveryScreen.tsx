@@ -18,6 +18,12 @@ import { EmergencyCodeForm } from "../features/session/components/EmergencyCodeF
 import { spacing } from "../theme/spacing";
 import { useColors } from "../theme/themes";
 
+const FAULT_ICONS = {
+  unreadable: "database-alert-outline",
+  newerFormat: "cellphone-arrow-down",
+  renderError: "alert-circle-outline",
+} as const;
+
 interface RecoveryScreenProps {
   fault: LoadFailure | "renderError";
   onRetry: () => unknown;
@@ -63,14 +69,14 @@ export function RecoveryScreen({
             <>
               <Banner
                 tone="error"
-                icon="alert-circle-outline"
+                icon={FAULT_ICONS[fault]}
                 action={{ label: t("common.retry"), onPress: onRetry }}
                 {...text}
               />
               <EmergencyCodeForm key={session?.id} onAccept={endRing} />
             </>
           ) : (
-            <EmptyState {...text}>
+            <EmptyState faultIcon={FAULT_ICONS[fault]} {...text}>
               <Button label={t("common.retry")} onPress={onRetry} />
               {fault !== "renderError" && (
                 <Button

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { sceneColors } from "../theme/colors";
 import { spacing } from "../theme/spacing";
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
@@ -18,8 +19,7 @@ export function Pill({ text, icon, isHighlighted }: PillProps): ReactElement {
   return (
     <Card
       aria-live="polite"
-      fill={isHighlighted ? "primary" : "primaryContainer"}
-      style={styles.pill}
+      style={[styles.pill, isHighlighted && styles.highlighted]}
     >
       {icon && <Icon name={icon} color={color} size={20} />}
       <Text variant="button" color={color} isCentered>
@@ -37,5 +37,7 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
+    backgroundColor: sceneColors.pill,
   },
+  highlighted: { backgroundColor: sceneColors.sun },
 });

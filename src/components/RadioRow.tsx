@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import type { IconName } from "./Icon";
 import { Row } from "./Row";
@@ -6,6 +6,7 @@ import { Row } from "./Row";
 interface RadioRowProps {
   title: string;
   description?: string;
+  trailing?: ReactNode;
   trailingIcon?: IconName;
   isSelected: boolean;
   onPress: () => unknown;

@@ -18,7 +18,7 @@ interface RowProps extends Partial<
   icon?: IconName;
   iconColor?: ColorName;
   trailingIcon?: IconName;
-  /** A control or value at the end of a row that is not itself pressable. */
+  /** A value or picture at the end. It may be a control only if the row is not pressable. */
   trailing?: ReactNode;
 }
 

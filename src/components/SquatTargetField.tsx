@@ -122,5 +122,5 @@ const styles = StyleSheet.create({
   },
   text: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   stepper: { flexDirection: "row", alignItems: "center" },
-  input: { width: 62, textAlign: "center", borderRadius: radius.chip },
+  input: { width: 68, textAlign: "center", borderRadius: radius.chip },
 });

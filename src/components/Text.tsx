@@ -25,6 +25,8 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      // Without hyphenation, Android ignores the soft hyphens in long words.
+      android_hyphenationFrequency="normal"
       maxFontSizeMultiplier={typography[variant].maxFontScale}
       style={[
         typography[variant].style,

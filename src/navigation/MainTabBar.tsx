@@ -5,6 +5,7 @@ import { Pressable, StyleSheet } from "react-native";
 import { BottomNavigation } from "react-native-paper";
 
 import { Icon } from "../components/Icon";
+import { Text } from "../components/Text";
 import type { TabRoutes } from "../models/routes";
 import { useColors } from "../theme/themes";
 
@@ -32,7 +33,16 @@ export function MainTabBar({
       safeAreaInsets={insets}
       keyboardHidesNavigationBar={false}
       style={{ backgroundColor: colors.card }}
-      getLabelText={({ route }) => t(getTab(route).labelKey)}
+      renderLabel={({ route, focused }) => (
+        <Text
+          variant="tabLabel"
+          color={focused ? "onSurface" : "onSurfaceVariant"}
+          isCentered
+          style={styles.label}
+        >
+          {t(getTab(route).labelKey)}
+        </Text>
+      )}
       onTabPress={({ route }) => navigation.navigate(route.name)}
       renderIcon={({ route, focused }) => (
         <Icon
@@ -64,5 +74,7 @@ export function MainTabBar({
 
 const styles = StyleSheet.create({
   tab: { flex: 1 },
+  // Taller than Paper's label box, which would clip enlarged text.
+  label: { minHeight: 24 },
   pressedTab: { opacity: 0.6 },
 });

@@ -44,6 +44,7 @@ export const typography = {
   button: createDisplayVariant("Medium", 18, 1.6),
   /** For labels in a chart or a dial, whose size is fixed. */
   annotation: { ...createSystemVariant("400", 13, 18), maxFontScale: 1.3 },
+  tabLabel: { ...createSystemVariant("500", 12, 16), maxFontScale: 1.3 },
   bodyStrong: createSystemVariant("500", 16, 22),
   body: createSystemVariant("400", 16, 22),
   label: createSystemVariant("500", 14, 19),

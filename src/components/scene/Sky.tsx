@@ -10,7 +10,7 @@ import Svg, {
 
 import { sceneColors } from "../../theme/colors";
 
-const STOP_OFFSETS = [0, 0.42, 0.74, 1];
+const STOP_OFFSETS = [0, 0.38, 0.7, 1];
 
 /** Positions in percent. They avoid the centre, where the text is. */
 const STARS = [

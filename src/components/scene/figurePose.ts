@@ -24,13 +24,28 @@ function createStroke(width: number, points: Point[]): Stroke {
   };
 }
 
+/** Outlines a phone whose lower edge is centred on `base`. */
+function createPhoneStroke(base: Point): Stroke {
+  "worklet";
+  const tiltDeg = 12;
+  const left = offsetPoint(base, 6, tiltDeg - 90);
+  const right = offsetPoint(base, 6, tiltDeg + 90);
+  return createStroke(3.5, [
+    left,
+    offsetPoint(left, 22, tiltDeg),
+    offsetPoint(right, 22, tiltDeg),
+    right,
+    left,
+  ]);
+}
+
 /** Returns a side view with the phone at the chest. `bend` is 0 standing and 1 in a full squat. */
 export function getSquatPose(bend: number): Stroke[] {
   "worklet";
-  const leanDeg = 30 * bend;
+  const leanDeg = 3 + 27 * bend;
   const ankle: Point = [98, 193];
-  const knee = offsetPoint(ankle, 46, 26 * bend);
-  const hip = offsetPoint(knee, 48, -80 * bend);
+  const knee = offsetPoint(ankle, 46, 6 + 20 * bend);
+  const hip = offsetPoint(knee, 48, -7 - 73 * bend);
   const shoulder = offsetPoint(hip, 46, leanDeg);
   const head = offsetPoint(shoulder, 33, 3 + 20 * bend);
   const elbow = offsetPoint(shoulder, 32, 150 - 8 * bend);
@@ -40,7 +55,7 @@ export function getSquatPose(bend: number): Stroke[] {
     createStroke(28, [hip, shoulder]),
     createStroke(30, [head, offsetPoint(head, 0.2, 0)]),
     createStroke(11, [shoulder, elbow, hand]),
-    createStroke(8, [hand, offsetPoint(hand, 19, 0)]),
+    createPhoneStroke(offsetPoint(hand, 3, 0)),
   ];
 }
 

@@ -10,13 +10,12 @@ import { Card } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
 import { Switch } from "../../../components/Switch";
 import { Text } from "../../../components/Text";
-import { TimeText } from "../../../components/TimeText";
-import { formatRepeatDays } from "../../../core/i18n/repeatSummary";
 import { getRingTitle } from "../../../core/i18n/ringTitle";
 import type { Alarm } from "../../../models/alarm";
 import { spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/themes";
 import { useAlarmActions } from "../hooks/useAlarmActions";
+import { AlarmSchedule } from "./AlarmSchedule";
 import { SkipNextRow } from "./SkipNextRow";
 import { SwipeToDelete } from "./SwipeToDelete";
 
@@ -33,7 +32,6 @@ export function AlarmRow({ alarm }: AlarmRowProps): ReactElement {
   const { editAlarm, toggleAlarm, toggleSkip, deleteAlarm } = useAlarmActions();
   const label = getRingTitle({ label: alarm.label, source: "alarm" }, t);
   const time = formats.formatTime(alarm);
-  const squats = t("common.squats", { count: alarm.squatTarget });
   const color = alarm.enabled ? "onSurface" : "onSurfaceVariant";
 
   return (
@@ -56,10 +54,7 @@ export function AlarmRow({ alarm }: AlarmRowProps): ReactElement {
           <Text variant="bodyStrong" color={color} style={styles.label}>
             {label}
           </Text>
-          <View style={styles.schedule}>
-            <TimeText variant="display" color={color} formattedTime={time} />
-            <Text color="onSurfaceVariant">{` · ${formatRepeatDays(alarm.repeatDays, formats, t)} · ${squats}`}</Text>
-          </View>
+          <AlarmSchedule alarm={alarm} color={color} />
           {alarm.enabled && areNotificationsOff && (
             <Card fill="errorContainer" style={styles.badge}>
               <Icon
@@ -100,7 +95,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   label: { marginRight: 64 },
-  schedule: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline" },
+
   badge: {
     alignSelf: "flex-start",
     flexDirection: "row",

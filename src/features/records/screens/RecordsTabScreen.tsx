@@ -62,6 +62,7 @@ function RecordsContent(): ReactElement {
   if (records === "failed") {
     return (
       <EmptyState
+        faultIcon="database-alert-outline"
         title={t("records.loadFailedTitle")}
         body={t("records.loadFailedBody")}
       >

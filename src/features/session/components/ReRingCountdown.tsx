@@ -44,7 +44,11 @@ export function ReRingCountdown({
 }
 
 const styles = StyleSheet.create({
-  countdown: { alignItems: "center", gap: spacing.md },
+  countdown: {
+    alignItems: "center",
+    gap: spacing.md,
+    paddingBottom: spacing.sm,
+  },
   track: { width: "70%", borderRadius: radius.full, overflow: "hidden" },
   bar: { height: 4, borderRadius: radius.full },
 });

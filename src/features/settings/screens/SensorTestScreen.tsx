@@ -2,9 +2,9 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Banner } from "../../../components/Banner";
 import { Card } from "../../../components/Card";
 import { DetailScreen } from "../../../components/DetailScreen";
+import { EmptyState } from "../../../components/EmptyState";
 import { IconButton } from "../../../components/IconButton";
 import { RepCounter } from "../../../components/RepCounter";
 import { SceneTheme } from "../../../components/scene/SceneTheme";
@@ -33,9 +33,8 @@ export function SensorTestScreen(): ReactElement {
   if (!isSensorAvailable) {
     return (
       <DetailScreen title={t("sensorTest.title")}>
-        <Banner
-          tone="error"
-          icon="motion-sensor-off"
+        <EmptyState
+          faultIcon="motion-sensor-off"
           title={t("session.sensorUnavailableTitle")}
           body={t("sensorTest.unavailableBody")}
         />

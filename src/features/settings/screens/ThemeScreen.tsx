@@ -5,13 +5,8 @@ import { DetailScreen } from "../../../components/DetailScreen";
 import { RadioRow } from "../../../components/RadioRow";
 import { Section } from "../../../components/Section";
 import { THEME_MODES } from "../../../models/settings";
+import { ThemePreview } from "../components/ThemePreview";
 import { useSettings } from "../hooks/useSettings";
-
-const THEME_ICONS = {
-  system: "cellphone",
-  light: "white-balance-sunny",
-  dark: "weather-night",
-} as const;
 
 export function ThemeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +18,7 @@ export function ThemeScreen(): ReactElement {
           <RadioRow
             key={theme}
             title={t(`settings.themes.${theme}`)}
-            trailingIcon={THEME_ICONS[theme]}
+            trailing={<ThemePreview theme={theme} />}
             isSelected={settings.theme === theme}
             onPress={() => changeSettings({ theme })}
           />
