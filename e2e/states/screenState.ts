@@ -24,6 +24,8 @@ export interface ScreenState {
   /** Returns a text that is visible only when the state has been reached. */
   getExpectedText(t: TFunction): string;
   expectedError?: RegExp;
+  /** Package names and licence texts have words that are longer than a line. */
+  hasThirdPartyText?: boolean;
 }
 
 interface Visit {

@@ -83,6 +83,7 @@ export const SETTINGS_STATES: ScreenState[] = [
   createSettingsState("about", ["about.title"], "about.tagline"),
   {
     ...createSettingsState("licences", [], "about.licences"),
+    hasThirdPartyText: true,
     async enter({ app, press, t }) {
       await press(t("about.title"));
       await press(t("about.licences"));
