@@ -1,10 +1,14 @@
-import type { MotionReading } from "../../src/core/platform/motion";
+import type { MotionReading, Vector3 } from "../../src/core/platform/motion";
 
 const COLUMNS = ["timestampMs", "ax", "ay", "az", "gx", "gy", "gz"] as const;
 const HEADER = COLUMNS.join(",");
 const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 /** Keeps an error readable when the input is a binary file. */
 const MAX_QUOTED_LENGTH = 60;
+
+interface RecordedReading extends MotionReading {
+  gravity: Vector3;
+}
 
 interface CsvRow {
   lineNumber: number;
@@ -15,7 +19,7 @@ interface CsvRow {
  * Parses CSV with the header `timestampMs,ax,ay,az,gx,gy,gz`, where `a` is the acceleration
  * including gravity and `g` is gravity. Throws an error that names the invalid line and value.
  */
-export function parseMotionRecording(csvText: string): MotionReading[] {
+export function parseMotionRecording(csvText: string): RecordedReading[] {
   const [header = { lineNumber: 1, fields: [] }, ...rows] = splitRows(csvText);
   const headerText = header.fields.join(",");
   if (headerText.toLowerCase() !== HEADER.toLowerCase()) {
@@ -31,19 +35,17 @@ export function parseMotionRecording(csvText: string): MotionReading[] {
 
 function splitRows(csvText: string): CsvRow[] {
   // `trim` also removes a byte order mark.
-  return csvText
-    .split(/\r\n|\r|\n/)
-    .flatMap((line, index) =>
-      line.trim() === ""
-        ? []
-        : {
-            lineNumber: index + 1,
-            fields: line.split(",").map((field) => field.trim()),
-          },
-    );
+  return csvText.split(/\r\n|\r|\n/).flatMap((line, index) =>
+    line.trim() === ""
+      ? []
+      : {
+          lineNumber: index + 1,
+          fields: line.split(",").map((field) => field.trim()),
+        },
+  );
 }
 
-function parseReading(row: CsvRow): MotionReading {
+function parseReading(row: CsvRow): RecordedReading {
   if (row.fields.length !== COLUMNS.length) {
     throw createRowError(
       row,

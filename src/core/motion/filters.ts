@@ -15,17 +15,14 @@ export function getLowPassGain(
   return 1 - Math.exp(-intervalMs / timeConstantMs);
 }
 
-/** Returns a function that adds a value and returns the mean of the last `windowSize` values. */
-export function createMovingAverage(
-  windowSize: number,
-): (value: number) => number {
-  const values: number[] = [];
-
-  return (value) => {
-    values.push(value);
-    if (values.length > windowSize) {
-      values.shift();
-    }
-    return values.reduce((sum, item) => sum + item) / values.length;
-  };
+/** Appends `item` to a sliding window, and drops the oldest item beyond `maxLength`. */
+export function appendToWindow<Item>(
+  items: Item[],
+  item: Item,
+  maxLength: number,
+): void {
+  items.push(item);
+  if (items.length > maxLength) {
+    items.shift();
+  }
 }

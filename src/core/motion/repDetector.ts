@@ -1,58 +1,101 @@
-import { createMovingAverage } from "./filters";
-import { type MotionSample, projectOntoGravity } from "./gravityProjection";
-import { SAMPLE_INTERVAL_MS, STANDARD_GRAVITY_MPS2 } from "./units";
-
-const MIN_DEPTHS_M = [0.3, 0.25, 0.2, 0.16, 0.11];
-const MIN_SHALLOW_DEPTH_M = 0.08;
-const MAX_GAP_MS = 250;
-const REST_G = 0.01;
-const REST_DURATION_MS = 140;
+import { createDepthTracker } from "./depthTracker";
+import { classifyDip } from "./dipClassifier";
+import { findCompletedDip, hasRecentAscent } from "./dipFinder";
+import { createFrameAggregator, type Frame } from "./frameAggregator";
+import {
+  type MotionSample,
+  type ProjectedSample,
+  projectOntoGravity,
+} from "./gravityProjection";
+import { createResampler } from "./resampler";
+import {
+  getSensitivityThresholds,
+  type SensitivityThresholds,
+} from "./sensitivity";
+import {
+  createThresholdPairDetector,
+  MIN_REP_INTERVAL_MS,
+} from "./thresholdPair";
+import { createVelocityHistory } from "./velocityHistory";
 
 export interface RepDetectorResult {
   repCount: number;
+  /** The number of dips that would have counted if they had been deeper. */
   shallowDipCount: number;
-  /** The live depth below standing, positive down. */
+  /** The live depth below standing: positive down, and 0 at rest. */
   depthM: number;
 }
 
-export interface RepDetector {
+interface RepDetector {
+  /** Accepts any rate, unit, sign and orientation. An invalid sample is ignored. */
   processSample(sample: MotionSample): RepDetectorResult;
 }
 
+/** `sensitivity` is 1 (strict) to 5 (easy). docs/detection.md describes the stages. */
 export function createRepDetector(sensitivity: number): RepDetector {
-  const minDepthM = MIN_DEPTHS_M[sensitivity - 1] ?? Infinity;
-  const smoothSignal = createMovingAverage(5);
+  const thresholds = getSensitivityThresholds(sensitivity);
   const result = { repCount: 0, shallowDipCount: 0, depthM: 0 };
-  let previousMs = -SAMPLE_INTERVAL_MS;
-  let velocityMps = 0;
-  let maxDepthM = 0;
-  let restMs = 0;
+  let runPipeline = createPipeline(thresholds, result);
+  const resampleSignal = createResampler({
+    onSample: (sample) => runPipeline(sample),
+    onDiscontinuity() {
+      runPipeline = createPipeline(thresholds, result);
+    },
+  });
 
   return {
     processSample(sample) {
-      const projected = projectOntoGravity(sample);
-      const intervalMs = sample.timestampMs - previousMs;
-      previousMs = sample.timestampMs;
-      if (projected && intervalMs > 0 && intervalMs < MAX_GAP_MS) {
-        const verticalG = smoothSignal(projected.verticalG);
-        restMs = Math.abs(verticalG) < REST_G ? restMs + intervalMs : 0;
-        velocityMps += (verticalG * STANDARD_GRAVITY_MPS2 * intervalMs) / 1000;
-        if (restMs > REST_DURATION_MS) {
-          velocityMps = 0;
-          result.depthM *= 0.95;
-        }
-        result.depthM = Math.max(
-          0,
-          result.depthM - (velocityMps * intervalMs) / 1000,
-        );
-        maxDepthM =
-          Math.abs(verticalG) > 0.8 ? 0 : Math.max(maxDepthM, result.depthM);
-        if (maxDepthM > MIN_SHALLOW_DEPTH_M && result.depthM < 0.06) {
-          result[maxDepthM >= minDepthM ? "repCount" : "shallowDipCount"] += 1;
-          maxDepthM = 0;
-        }
+      const projectedSample = projectOntoGravity(sample);
+      if (projectedSample) {
+        resampleSignal(projectedSample);
       }
       return { ...result };
     },
+  };
+}
+
+/** Returns a function that processes one uninterrupted 50 Hz signal and updates `result`. */
+function createPipeline(
+  thresholds: SensitivityThresholds,
+  result: RepDetectorResult,
+): (sample: ProjectedSample) => void {
+  const detectThresholdPair = createThresholdPairDetector(
+    thresholds.thresholdG,
+  );
+  const aggregateFrame = createFrameAggregator();
+  const velocityHistory = createVelocityHistory();
+  const depthTracker = createDepthTracker();
+  let lastRepMs = -Infinity;
+  let hasPendingShallowDip = false;
+
+  function processFrame(frame: Frame): void {
+    const frames = velocityHistory.addFrame(frame);
+    const dip = findCompletedDip(frames);
+    const dipClass = dip && classifyDip(dip, thresholds);
+    depthTracker.setTarget(frames);
+
+    if (
+      dipClass === "squat" &&
+      frame.timestampMs - lastRepMs >= MIN_REP_INTERVAL_MS
+    ) {
+      result.repCount += 1;
+      lastRepMs = frame.timestampMs;
+      hasPendingShallowDip = false;
+      velocityHistory.clear();
+    } else if (dipClass === "shallow") {
+      // The dip can still become deep enough until its ascent is over.
+      hasPendingShallowDip = true;
+    } else if (hasPendingShallowDip && !hasRecentAscent(frames)) {
+      result.shallowDipCount += 1;
+      hasPendingShallowDip = false;
+    }
+  }
+
+  return (sample) => {
+    const frame = aggregateFrame(sample, detectThresholdPair(sample));
+    if (frame) {
+      processFrame(frame);
+    }
+    result.depthM = depthTracker.advanceDepth();
   };
 }

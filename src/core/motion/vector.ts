@@ -17,3 +17,9 @@ export function hasDirection(vector: Vector3): boolean {
   const magnitude = getMagnitude(vector);
   return magnitude > 0 && Number.isFinite(magnitude);
 }
+
+/** The angle between two unit vectors. */
+export function getAngleDeg(a: Vector3, b: Vector3): number {
+  const cosine = Math.max(-1, Math.min(1, getDotProduct(a, b)));
+  return (Math.acos(cosine) * 180) / Math.PI;
+}

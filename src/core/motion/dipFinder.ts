@@ -1,0 +1,103 @@
+import { FRAME_INTERVAL_SEC } from "./units";
+import type { VelocityFrame } from "./velocityHistory";
+
+/** A lower speed is residual drift, which would add up to a false distance over a pause. */
+const MIN_SPEED_MPS = 0.04;
+/** Smoothing keeps lengthening an ascent just after it ends, so it is examined for 0.4 s. */
+const RECENT_FRAME_COUNT = 4;
+/**
+ * The descent must be this fraction of the ascent. A smaller one is the lean that precedes standing
+ * up, and the search continues past it.
+ */
+const MIN_DESCENT_RATIO = 0.5;
+/** The user is nearly upright once the velocity has fallen to this fraction of its peak. */
+const MAX_FINAL_SPEED_RATIO = 0.3;
+
+// A return is measured short while it is still in progress, so these limits are well below 1.
+/** The chest rebounds by less than this after sitting down. */
+const MAX_REBOUND_M = 0.16;
+/** An ascent shorter than `MAX_REBOUND_M` is a return if it is this fraction of the descent. */
+const MIN_RETURN_RATIO = 0.42;
+/** A rebound is also much slower than the descent before it. */
+const MIN_RETURN_SPEED_RATIO = 0.35;
+
+/** A descent, an optional pause and an ascent. Distances and speeds are positive. */
+export interface Dip {
+  frames: readonly VelocityFrame[];
+  bottomFrame: VelocityFrame;
+  descentM: number;
+  ascentM: number;
+  peakDescentMps: number;
+  peakAscentMps: number;
+}
+
+/** Returns the dip from which the user is returning to standing at the last frame, if any. */
+export function findCompletedDip(frames: readonly VelocityFrame[]): Dip | null {
+  const dip = hasRecentAscent(frames) ? findLastDip(frames) : null;
+  return dip && isAscentEnding(dip) && hasReturned(dip) ? dip : null;
+}
+
+export function hasRecentAscent(frames: readonly VelocityFrame[]): boolean {
+  return frames.slice(-RECENT_FRAME_COUNT).some((frame) => getRiseM(frame) > 0);
+}
+
+/** The change of height during a frame, positive upward. */
+export function getRiseM({ velocityMps }: VelocityFrame): number {
+  return Math.abs(velocityMps) > MIN_SPEED_MPS
+    ? velocityMps * FRAME_INTERVAL_SEC
+    : 0;
+}
+
+/** Scans backward in time: down the ascent to the bottom, then up the descent to its start. */
+function findLastDip(frames: readonly VelocityFrame[]): Dip | null {
+  let depthM = 0;
+  let ascentM = 0;
+  let bottomFrame: VelocityFrame | null = null;
+
+  for (
+    let index = frames.length - 1, frame = frames[index];
+    frame;
+    frame = frames[--index]
+  ) {
+    // Until the scan reaches the ascent, a descent belongs to the next rep.
+    depthM += bottomFrame ? getRiseM(frame) : Math.max(0, getRiseM(frame));
+    if (depthM > ascentM) {
+      ascentM = depthM;
+      bottomFrame = frame;
+    }
+
+    const descentM = ascentM - depthM;
+    const earlierFrame = frames[index - 1];
+    const isDescentStart = !earlierFrame || getRiseM(earlierFrame) >= 0;
+    if (
+      bottomFrame &&
+      isDescentStart &&
+      descentM > MIN_DESCENT_RATIO * ascentM
+    ) {
+      const dipFrames = frames.slice(index);
+      const velocitiesMps = dipFrames.map(({ velocityMps }) => velocityMps);
+      return {
+        frames: dipFrames,
+        bottomFrame,
+        descentM,
+        ascentM,
+        peakDescentMps: -Math.min(...velocitiesMps),
+        peakAscentMps: Math.max(...velocitiesMps),
+      };
+    }
+  }
+  return null;
+}
+
+function isAscentEnding({ frames, peakAscentMps }: Dip): boolean {
+  return (
+    (frames.at(-1)?.velocityMps ?? 0) <= MAX_FINAL_SPEED_RATIO * peakAscentMps
+  );
+}
+
+function hasReturned(dip: Dip): boolean {
+  return (
+    dip.ascentM >= Math.min(MAX_REBOUND_M, MIN_RETURN_RATIO * dip.descentM) &&
+    dip.peakAscentMps >= MIN_RETURN_SPEED_RATIO * dip.peakDescentMps
+  );
+}
