@@ -2,6 +2,8 @@ import { AxeBuilder } from "@axe-core/playwright";
 
 import { ALL_STATES } from "./states/allStates";
 import { enterState, settleLayout } from "./states/screenState";
+import { SESSION_STATES } from "./states/sessionStates";
+import { listContrastFaults } from "./support/contrastFaults";
 import { expect, test } from "./support/fixtures";
 import { listLayoutFaults } from "./support/layoutFaults";
 import { VIEWPORTS } from "./support/viewports";
@@ -63,6 +65,32 @@ test.describe("layout in German at 320 dp and 200% font", () => {
           .locator("body")
           .evaluate(listLayoutFaults, state.hasThirdPartyText),
       ).toEqual([]);
+    });
+  }
+});
+
+test.describe("contrast against the sky", () => {
+  test.use({ viewport: VIEWPORTS.phone });
+  const skyStates = ALL_STATES.filter(
+    (state) => SESSION_STATES.includes(state) || state.name === "alarms",
+  );
+
+  for (const state of skyStates) {
+    test(state.name, async ({ page, preview, errorLog }) => {
+      await enterState(state, {
+        page,
+        preview,
+        errorLog,
+        language: "en",
+        hasLargeFont: false,
+      });
+
+      for (const viewport of [VIEWPORTS.phone, VIEWPORTS.smallPhone]) {
+        await page.setViewportSize(viewport);
+        await settleLayout(page);
+
+        expect(await listContrastFaults(page, preview.app)).toEqual([]);
+      }
     });
   }
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { MIN_TOUCH_SIZE, radius, spacing } from "../theme/spacing";
+import { MIN_TOUCH_SIZE, radius } from "../theme/spacing";
 import { useColors } from "../theme/themes";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     minHeight: 36,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: spacing.md - 1,
+    paddingHorizontal: 10,
     borderRadius: radius.chip,
     borderWidth: 1,
   },

@@ -79,7 +79,7 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: "92%", borderRadius: radius.dialog },
+  dialog: { maxHeight: "88%", borderRadius: radius.dialog },
   content: { gap: spacing.md, padding: spacing.xxl, paddingBottom: spacing.sm },
   actions: {
     flexDirection: "row",

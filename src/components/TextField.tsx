@@ -36,5 +36,6 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  field: { minHeight: MIN_TOUCH_SIZE, padding: 0 },
+  // With a line height, iOS draws the text below the centre.
+  field: { minHeight: MIN_TOUCH_SIZE, padding: 0, lineHeight: undefined },
 });

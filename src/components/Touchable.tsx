@@ -49,6 +49,8 @@ export function Touchable({
     <TouchableRipple
       borderless
       role="button"
+      // Android 8 hides the fill under Paper's default ripple.
+      background={{ color: colors.ripple, foreground: true }}
       rippleColor={colors.ripple}
       underlayColor={colors.ripple}
       onPress={handlePress}

@@ -37,6 +37,7 @@ export const typography = {
   countdown: createDisplayVariant("Medium", 72, 1),
   durationEntry: createDisplayVariant("Medium", 54, 1),
   display: createDisplayVariant("Medium", 48, 1),
+  headline: createDisplayVariant("Medium", 44, 1),
   stat: createDisplayVariant("Medium", 40, 1),
   title: createDisplayVariant("SemiBold", 32, 1.2),
   numeral: createDisplayVariant("Medium", 30, 1.1),

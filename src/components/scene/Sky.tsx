@@ -10,7 +10,11 @@ import Svg, {
 
 import { sceneColors } from "../../theme/colors";
 
-const STOP_OFFSETS = [0, 0.38, 0.7, 1];
+/** The day sky brightens lower down, so that white text above the sun keeps its contrast. */
+const STOP_OFFSETS = {
+  nightSky: [0, 0.36, 0.68, 1],
+  daySky: [0.1, 0.46, 0.75, 1],
+};
 
 /** Positions in percent. They avoid the centre, where the text is. */
 const STARS = [
@@ -40,7 +44,7 @@ export function Sky({ phase, hasStars }: SkyProps): ReactElement {
             {sceneColors[phase].map((color, index) => (
               <Stop
                 key={color}
-                offset={STOP_OFFSETS[index]}
+                offset={STOP_OFFSETS[phase][index]}
                 stopColor={color}
               />
             ))}

@@ -51,7 +51,9 @@ export function SunriseScene({
   const sunStyle = useAnimatedStyle(() => ({
     transform: [
       {
-        translateY: `${-100 * interpolate(animatedProgress.get(), [0, 1], SUN_ELEVATIONS)}%`,
+        translateY:
+          -sunDiameter *
+          interpolate(animatedProgress.get(), [0, 1], SUN_ELEVATIONS),
       },
     ],
   }));

@@ -85,5 +85,6 @@ const styles = StyleSheet.create({
     height: ADD_BUTTON_SIZE,
     margin: spacing.lg,
     borderRadius: 22,
+    boxShadow: "0 4px 12px rgba(10, 8, 30, 0.35)",
   },
 });

@@ -37,7 +37,7 @@ export function OnboardingScreen(): ReactElement {
       <SunriseScene
         progress={0.42}
         figure={<SquattingFigure />}
-        style={{ paddingTop: insets.top }}
+        style={styles.scene}
       />
       <View
         style={[
@@ -64,6 +64,7 @@ export function OnboardingScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: sceneColors.ground },
+  scene: { minHeight: 148 },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radius.dialog,

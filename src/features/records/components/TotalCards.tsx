@@ -12,6 +12,8 @@ import type { DailyStat } from "../../../models/records";
 import { spacing } from "../../../theme/spacing";
 import { fitFontSize } from "../../../theme/typography";
 
+const MIN_VALUE_FONT_SIZE = 28;
+
 interface TotalCardsProps {
   todayStat: DailyStat;
 }
@@ -22,8 +24,7 @@ export function TotalCards({ todayStat }: TotalCardsProps): ReactElement {
   const { totalReps } = useAtomValue(settingsAtom);
   const { bestDayReps, streaks } = useAtomValue(recordSummaryAtom);
   const streakDays = countStreakDays(streaks, todayStat.localDate);
-  const cardWidth =
-    (useWindowDimensions().width - 2 * spacing.lg - spacing.md) / 2;
+  const { width } = useWindowDimensions();
 
   const cards = [
     {
@@ -61,11 +62,7 @@ export function TotalCards({ todayStat }: TotalCardsProps): ReactElement {
             variant="display"
             color={color}
             style={{
-              fontSize: fitFontSize(
-                "display",
-                value,
-                cardWidth - 2 * spacing.lg,
-              ),
+              fontSize: getValueFontSize(value, width),
             }}
           >
             {value}
@@ -77,6 +74,19 @@ export function TotalCards({ todayStat }: TotalCardsProps): ReactElement {
       ))}
     </View>
   );
+}
+
+/** Fits the value in half a row. One that would become too small gets a whole row. */
+function getValueFontSize(value: string, windowWidth: number): number {
+  const rowWidth = windowWidth - 2 * spacing.lg;
+  const halfRowFontSize = fitFontSize(
+    "display",
+    value,
+    (rowWidth - spacing.md) / 2 - 2 * spacing.lg,
+  );
+  return halfRowFontSize >= MIN_VALUE_FONT_SIZE
+    ? halfRowFontSize
+    : fitFontSize("display", value, rowWidth - 2 * spacing.lg);
 }
 
 const styles = StyleSheet.create({

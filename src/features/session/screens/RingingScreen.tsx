@@ -10,6 +10,7 @@ import { Pill } from "../../../components/Pill";
 import { Text } from "../../../components/Text";
 import { TimeText } from "../../../components/TimeText";
 import { getRingTitle } from "../../../core/i18n/ringTitle";
+import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useMinuteClock } from "../../../hooks/useNow";
 import type { SquatSession } from "../../../models/session";
 import { spacing } from "../../../theme/spacing";
@@ -28,7 +29,8 @@ export function RingingScreen({
   onEmergencyStop,
 }: RingingScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const isCompact = useIsCompact();
   const hasSoundFailed = useAtomValue(hasSoundFailedAtom);
   const time = useAtomValue(formatsAtom).formatTimeAt(useMinuteClock());
 
@@ -41,12 +43,12 @@ export function RingingScreen({
 
   return (
     <SessionLayout progress={0} isPulsing footer={footer}>
-      <View style={[styles.heading, { paddingTop: height * 0.03 }]}>
+      <View style={[styles.heading, !isCompact && styles.tallHeading]}>
         <Text role="heading" variant="heading" isCentered>
           {getRingTitle(session, t)}
         </Text>
         <TimeText
-          variant="ringingTime"
+          variant={isCompact ? "editorTime" : "ringingTime"}
           formattedTime={time}
           maxWidth={width - 2 * spacing.xxl}
         />
@@ -73,6 +75,7 @@ export function RingingScreen({
 
 const styles = StyleSheet.create({
   heading: { alignSelf: "stretch", alignItems: "center" },
+  tallHeading: { paddingTop: spacing.xxl },
   pills: {
     alignSelf: "stretch",
     flexDirection: "row",

@@ -11,9 +11,9 @@ import { Button } from "../../../components/Button";
 import { Pill } from "../../../components/Pill";
 import { Text } from "../../../components/Text";
 import { getTimeOfDay } from "../../../core/time/timeZone";
-import { useIsCompact } from "../../../hooks/useIsCompact";
 import type { SquatSession } from "../../../models/session";
 import { CheeringFigure } from "../components/CheeringFigure";
+import { Headline } from "../components/Headline";
 import { SessionLayout } from "../components/SessionLayout";
 import { SessionStats } from "../components/SessionStats";
 import { getSunriseProgress } from "../sunriseProgress";
@@ -32,7 +32,6 @@ export function SummaryScreen({
   onDone,
 }: SummaryScreenProps): ReactElement {
   const { t } = useTranslation();
-  const isCompact = useIsCompact();
   const hasUnsavedState = useAtomValue(hasUnsavedStateAtom);
   const hasWakeUpCheck = useAtomValue(pendingRingsAtom).some(
     (ring) => ring.isWakeUpCheck,
@@ -56,13 +55,7 @@ export function SummaryScreen({
       footer={<Button label={t("common.done")} onPress={onDone} />}
     >
       <View accessible aria-live="polite" style={styles.message}>
-        <Text
-          role="heading"
-          variant={isCompact ? "title" : "display"}
-          isCentered
-        >
-          {t(`summary.${kind}Title`)}
-        </Text>
+        <Headline text={t(`summary.${kind}Title`)} />
         <Text variant="button" isCentered>
           {isMorningAlarm ? t("summary.morningBody") : t(`summary.${kind}Body`)}
         </Text>

@@ -5,13 +5,13 @@ import { useTranslation } from "react-i18next";
 import { dispatchAtom } from "../../../atoms/runtimeAtoms";
 import { Button } from "../../../components/Button";
 import { Pill } from "../../../components/Pill";
-import { Text } from "../../../components/Text";
 import { getRingTitle } from "../../../core/i18n/ringTitle";
 import {
   getDueMs,
   WAKE_UP_ANSWER_TIMEOUT_MS,
 } from "../../../core/rings/ringTiming";
 import type { PendingRing } from "../../../models/ring";
+import { Headline } from "../components/Headline";
 import { ReRingCountdown } from "../components/ReRingCountdown";
 import { SessionLayout } from "../components/SessionLayout";
 
@@ -41,9 +41,7 @@ export function WakeUpCheckScreen({
 
   return (
     <SessionLayout progress={1} isPulsing footer={footer}>
-      <Text role="heading" variant="display" isCentered>
-        {t("wakeUpCheck.question")}
-      </Text>
+      <Headline text={t("wakeUpCheck.question")} />
       <Pill icon="eye-check-outline" text={getRingTitle(ring, t)} />
     </SessionLayout>
   );

@@ -1,0 +1,17 @@
+import type { ReactElement } from "react";
+
+import { Text } from "../../../components/Text";
+import { useIsCompact } from "../../../hooks/useIsCompact";
+
+interface HeadlineProps {
+  text: string;
+}
+
+export function Headline({ text }: HeadlineProps): ReactElement {
+  const variant = useIsCompact() ? "title" : "headline";
+  return (
+    <Text role="heading" variant={variant} isCentered>
+      {text}
+    </Text>
+  );
+}
