@@ -11,7 +11,8 @@ export function* findMissingReRings(steps: Step[]): Generator<string> {
   let lastSync: SessionStep | null = null;
 
   for (const [index, step] of trackSessions(steps).entries()) {
-    lastSync = getLastSync(lastSync, step);
+    // An ended session must not ring again, even if a failed write leaves it open in storage.
+    lastSync = getLastSync(step.closedSession ? null : lastSync, step);
     const { openSession, after } = step;
     if (
       !openSession ||
