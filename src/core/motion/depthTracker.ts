@@ -4,11 +4,15 @@ import { FRAME_INTERVAL_SEC, SAMPLE_INTERVAL_MS } from "./units";
 import type { VelocityFrame } from "./velocityHistory";
 
 /** Returns the depth to 0 at rest, slowly enough to show a pause at the bottom. */
-const DECAY_MPS = 0.05;
+const DECAY_MPS = 0.07;
 /** Hides the steps between frames. */
-const SMOOTHING_GAIN = getLowPassGain(SAMPLE_INTERVAL_MS, 120);
-/** Extrapolates the movement to cancel the delay of framing and smoothing. */
-const LEAD_SEC = 0.2;
+const SMOOTHING_TIME_CONSTANT_MS = 110;
+const SMOOTHING_GAIN = getLowPassGain(
+  SAMPLE_INTERVAL_MS,
+  SMOOTHING_TIME_CONSTANT_MS,
+);
+/** The drift filter attributes over a third of a descent that is still in progress to drift. */
+const DEPTH_CORRECTION_FACTOR = 1.6;
 /** A smaller depth is reported as exactly 0. */
 const RESOLUTION_M = 0.001;
 
@@ -25,14 +29,12 @@ export function createDepthTracker(): DepthTracker {
 
   return {
     setTarget(frames) {
-      const currentM = frames.reduce(
+      const measuredM = frames.reduce(
         (sumM, frame) =>
           Math.max(0, sumM - getRiseM(frame) - DECAY_MPS * FRAME_INTERVAL_SEC),
         0,
       );
-      const velocityMps = frames.at(-1)?.velocityMps ?? 0;
-      targetM =
-        currentM > 0 ? Math.max(0, currentM - velocityMps * LEAD_SEC) : 0;
+      targetM = DEPTH_CORRECTION_FACTOR * measuredM;
     },
     advanceDepth() {
       depthM = interpolate(depthM, targetM, SMOOTHING_GAIN);

@@ -13,17 +13,17 @@ const MIN_SHALLOW_DEPTH_M = 0.08;
 /** Deeper than a tall person's full squat. */
 const MAX_DEPTH_M = 1.3;
 /** RMS. Rocking the torso out of a chair stays just below this; shaking is above it. */
-const MAX_HORIZONTAL_G = 0.4;
+const MAX_HORIZONTAL_G = 0.39;
 /** RMS acceleration for each metre of depth. A hand accelerates far more sharply than a body. */
 const MAX_INTENSITY_G_PER_M = 1.2;
 /** Vertical acceleration is what a quick squat consists of, so it weighs less in the intensity. */
 const VERTICAL_INTENSITY_WEIGHT = 0.5;
 /** Rotation times horizontal RMS. A squat can have either; an arm swing or a bow has both. */
 const MAX_SWING_DEG_G = 23;
-/** The RMS change between frames over the standard deviation. A 1.85 Hz sine, a walking pace, has 1.1. */
-const MAX_ROUGHNESS = 1.1;
+/** The RMS change between frames over the standard deviation: that of walking at 1.8 Hz. */
+const MAX_ROUGHNESS = 1.08;
 /** Velocity change beyond that of one clean dip, as a fraction of it, for each metre of depth. */
-const MAX_OSCILLATION_PER_M = 2.5;
+const MAX_OSCILLATION_PER_M = 3;
 
 export type DipClass = "squat" | "shallow" | "other";
 

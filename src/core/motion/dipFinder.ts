@@ -2,14 +2,14 @@ import { FRAME_INTERVAL_SEC } from "./units";
 import type { VelocityFrame } from "./velocityHistory";
 
 /** A lower speed is residual drift, which would add up to a false distance over a pause. */
-const MIN_SPEED_MPS = 0.04;
-/** Smoothing keeps lengthening an ascent just after it ends, so it is examined for 0.4 s. */
-const RECENT_FRAME_COUNT = 4;
+const MIN_SPEED_MPS = 0.045;
+/** Smoothing keeps lengthening an ascent just after it ends, so it is examined for 0.8 s. */
+const RECENT_FRAME_COUNT = 8;
 /**
  * The descent must be this fraction of the ascent. A smaller one is the lean that precedes standing
  * up, and the search continues past it.
  */
-const MIN_DESCENT_RATIO = 0.5;
+const MIN_DESCENT_RATIO = 0.55;
 /** The user is nearly upright once the velocity has fallen to this fraction of its peak. */
 const MAX_FINAL_SPEED_RATIO = 0.3;
 
@@ -34,15 +34,16 @@ export interface Dip {
 /** Returns the dip from which the user is returning to standing at the last frame, if any. */
 export function findCompletedDip(frames: readonly VelocityFrame[]): Dip | null {
   const dip = hasRecentAscent(frames) ? findLastDip(frames) : null;
-  return dip && isAscentEnding(dip) && hasReturned(dip) ? dip : null;
+  return dip && hasReturned(dip) && isAscentEnding(dip) ? dip : null;
 }
 
 export function hasRecentAscent(frames: readonly VelocityFrame[]): boolean {
   return frames.slice(-RECENT_FRAME_COUNT).some((frame) => getRiseM(frame) > 0);
 }
 
-/** The change of height during a frame, positive upward. */
-export function getRiseM({ velocityMps }: VelocityFrame): number {
+/** The change of height during `frame`, positive upward. It is 0 outside the history. */
+export function getRiseM(frame: VelocityFrame | undefined): number {
+  const velocityMps = frame?.velocityMps ?? 0;
   return Math.abs(velocityMps) > MIN_SPEED_MPS
     ? velocityMps * FRAME_INTERVAL_SEC
     : 0;
@@ -52,13 +53,10 @@ export function getRiseM({ velocityMps }: VelocityFrame): number {
 function findLastDip(frames: readonly VelocityFrame[]): Dip | null {
   let depthM = 0;
   let ascentM = 0;
-  let bottomFrame: VelocityFrame | null = null;
+  let bottomFrame: VelocityFrame | undefined;
 
-  for (
-    let index = frames.length - 1, frame = frames[index];
-    frame;
-    frame = frames[--index]
-  ) {
+  for (let index = frames.length - 1; index >= 0; index -= 1) {
+    const frame = frames[index];
     // Until the scan reaches the ascent, a descent belongs to the next rep.
     depthM += bottomFrame ? getRiseM(frame) : Math.max(0, getRiseM(frame));
     if (depthM > ascentM) {
@@ -67,8 +65,7 @@ function findLastDip(frames: readonly VelocityFrame[]): Dip | null {
     }
 
     const descentM = ascentM - depthM;
-    const earlierFrame = frames[index - 1];
-    const isDescentStart = !earlierFrame || getRiseM(earlierFrame) >= 0;
+    const isDescentStart = getRiseM(frames[index - 1]) >= 0;
     if (
       bottomFrame &&
       isDescentStart &&

@@ -8,19 +8,19 @@ import { FRAME_INTERVAL_SEC } from "./units";
 
 // The next 7 constants are standard deviations.
 /** Counting normally starts with the user standing. */
-const INITIAL_OFFSET_MPS = 0.07;
-/** Covers an uncalibrated accelerometer: 0.06 g. */
-const INITIAL_BIAS_MPS2 = 0.6;
+const INITIAL_OFFSET_MPS = 0.03;
+/** Covers an uncalibrated accelerometer: 0.04 g. */
+const INITIAL_BIAS_MPS2 = 0.4;
 /** Measurement noise. It is not near zero when still, because a very slow squat also looks still. */
-const STILL_VELOCITY_MPS = 0.28;
-const MOVING_VELOCITY_MPS = 0.7;
+const STILL_VELOCITY_MPS = 0.27;
+const MOVING_VELOCITY_MPS = 0.65;
 /** Process noise over 1 s. Movement rotates the phone, which changes the vertical bias. */
-const OFFSET_NOISE_MPS_PER_G = 0.33;
-const BIAS_NOISE_MPS2_PER_G = 0.3;
+const OFFSET_NOISE_MPS_PER_G = 0.38;
+const BIAS_NOISE_MPS2_PER_G = 0.45;
 const STILL_BIAS_NOISE_MPS2 = 0.002;
 
 /** The activity from which the phone is moving: about twice the tremor of a hand. */
-const MOVING_ACTIVITY_G = 0.021;
+const MOVING_ACTIVITY_G = 0.019;
 
 export interface Drift {
   /** The integrated velocity minus the true velocity. */

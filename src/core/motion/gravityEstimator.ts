@@ -4,7 +4,7 @@ import { STANDARD_GRAVITY_MPS2 } from "./units";
 import { getMagnitude, scaleVector } from "./vector";
 
 /** Short enough to follow the torso as it leans during a squat. */
-const DIRECTION_TIME_CONSTANT_MS = 200;
+const DIRECTION_TIME_CONSTANT_MS = 160;
 /** Long enough that an impact cannot change the detected unit. */
 const MAGNITUDE_TIME_CONSTANT_MS = 2000;
 /** The mean magnitude is near 1 for readings in g and near 9.8 for readings in m/s². */

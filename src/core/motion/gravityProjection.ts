@@ -27,14 +27,14 @@ export interface ProjectedSample {
   gravityDirection: Vector3;
 }
 
-/** Returns null if the sample is invalid. */
+/** Returns null if a vector is invalid, or if `timestampMs` is not exact to the millisecond. */
 export function projectOntoGravity({
   timestampMs,
   acceleration,
   gravity,
 }: MotionSample): ProjectedSample | null {
   if (
-    !Number.isFinite(timestampMs) ||
+    !Number.isSafeInteger(Math.round(timestampMs)) ||
     !hasDirection(acceleration) ||
     !hasDirection(gravity)
   ) {

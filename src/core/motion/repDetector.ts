@@ -66,12 +66,15 @@ function createPipeline(
   const velocityHistory = createVelocityHistory();
   const depthTracker = createDepthTracker();
   let lastRepMs = -Infinity;
+  let lastShallowDipMs = -Infinity;
   let hasPendingShallowDip = false;
 
   function processFrame(frame: Frame): void {
     const frames = velocityHistory.addFrame(frame);
     const dip = findCompletedDip(frames);
-    const dipClass = dip && classifyDip(dip, thresholds);
+    // A shallow dip stays in the history, because it can be a bounce at the bottom of a squat.
+    const isNewDip = dip && dip.bottomFrame.timestampMs > lastShallowDipMs;
+    const dipClass = isNewDip ? classifyDip(dip, thresholds) : null;
     depthTracker.setTarget(frames);
 
     if (
@@ -87,6 +90,7 @@ function createPipeline(
       hasPendingShallowDip = true;
     } else if (hasPendingShallowDip && !hasRecentAscent(frames)) {
       result.shallowDipCount += 1;
+      lastShallowDipMs = frame.timestampMs;
       hasPendingShallowDip = false;
     }
   }

@@ -40,6 +40,7 @@ export function createVelocityHistory(): VelocityHistory {
   let integratedVelocityMps = 0;
   let corrected = INITIAL_DRIFT_ESTIMATE;
 
+  /** Visits each frame with its successor, from the newest pair to the oldest. */
   function reviseVelocities(): void {
     let smoothed: Drift = corrected;
     frames.reduceRight((nextFrame, frame) => {
@@ -61,7 +62,7 @@ export function createVelocityHistory(): VelocityHistory {
       const velocityMps = integratedVelocityMps - corrected.offsetMps;
       appendToWindow(
         frames,
-        { ...frame, velocityMps, integratedVelocityMps, predicted, corrected },
+        { velocityMps, integratedVelocityMps, predicted, corrected, ...frame },
         MAX_FRAME_COUNT,
       );
       reviseVelocities();
