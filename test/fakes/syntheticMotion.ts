@@ -7,7 +7,7 @@ const DEFAULT_RATE_HZ = 50;
 const MARGIN_SEC = 0.25;
 
 /** How the simulated phone is held, and the properties of its sensor. */
-export interface SensorOptions {
+interface SensorOptions {
   /** The rotation about the phone's x axis: 0 is face up and 90 is upright. */
   pitchDeg?: number;
   /** The rotation about the phone's z axis: 0 is portrait and 90 is landscape. */
@@ -26,7 +26,7 @@ export interface SensorOptions {
   seed?: number;
 }
 
-export interface SquatOptions extends SensorOptions {
+interface SquatOptions extends SensorOptions {
   repCount: number;
   depthM?: number;
   /** The duration of one descent and one ascent, excluding the pauses. */

@@ -25,7 +25,7 @@ const MAX_ROUGHNESS = 1.08;
 /** Velocity change beyond that of one clean dip, as a fraction of it, for each metre of depth. */
 const MAX_OSCILLATION_PER_M = 3;
 
-export type DipClass = "squat" | "shallow" | "other";
+type DipClass = "squat" | "shallow" | "other";
 
 export function classifyDip(
   dip: Dip,
