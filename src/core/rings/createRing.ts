@@ -23,18 +23,19 @@ export function createAlarmRing(
   date: LocalDate,
   timeZone: string,
 ): PendingRing {
-  const details: RingDetails = {
+  const dueAt = toInstant(getEpochMs(date, alarm, timeZone));
+  return {
+    id: `alarm:${alarm.id}:${date}`,
     source: "alarm",
     sourceId: alarm.id,
     label: alarm.label,
     target: alarm.squatTarget,
     soundId: alarm.soundId,
     hasWakeUpCheck: alarm.hasWakeUpCheck,
-  };
-  const dueMs = getEpochMs(date, alarm, timeZone);
-  return {
-    ...createRing(`alarm:${alarm.id}:${date}`, details, dueMs),
+    createdAt: dueAt,
+    dueAt,
     occurrenceDate: date,
+    isWakeUpCheck: false,
   };
 }
 

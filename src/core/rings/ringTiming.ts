@@ -32,5 +32,8 @@ export function isExpired(ring: PendingRing, nowMs: number): boolean {
 }
 
 export function sortByDueTime(rings: PendingRing[]): PendingRing[] {
-  return [...rings].sort((first, second) => getDueMs(first) - getDueMs(second));
+  return rings
+    .map((ring) => ({ ring, dueMs: getDueMs(ring) }))
+    .sort((first, second) => first.dueMs - second.dueMs)
+    .map(({ ring }) => ring);
 }

@@ -126,12 +126,7 @@ export function createStateQueue(
       isAppActive: lifecycle.isActive(),
     };
     const before = advanceState(states.current, context);
-    const after = event
-      ? advanceState(
-          reduceAppState(before, event, context.nowMs, context.timeZone),
-          context,
-        )
-      : before;
+    const after = event ? applyEvent(before, event, context) : before;
     const snapshot = await planAndSave(states.stored, after, context, event);
 
     if (!snapshot.isSaved && event && requiresWrite(event)) {
@@ -182,6 +177,18 @@ function advanceState(
   return isAppActive
     ? startDueSession(reconciled, createId(), nowMs, timeZone)
     : reconciled;
+}
+
+/** An event that leaves the session open changes nothing that needs to be reconciled. */
+function applyEvent(
+  state: AppState,
+  event: AppEvent,
+  context: Context,
+): AppState {
+  const result = reduceAppState(state, event, context.nowMs, context.timeZone);
+  return isSessionEvent(event) && result.session
+    ? result
+    : advanceState(result, context);
 }
 
 /** A failed write discards an edit, but never prevents a ring from being counted or ended. */

@@ -6,9 +6,15 @@ import { DAY_MS } from "./units";
 /** A calendar month, as YYYY-MM. */
 export type LocalMonth = string;
 
+/** Each reconciliation formats the same few dates for every alarm. */
+const datesByEpochDay: Record<number, LocalDate> = {};
+
 /** Returns the date of a wall time, which is expressed as if its zone were UTC. */
 export function toLocalDate(wallMs: number): LocalDate {
-  return new Date(wallMs).toISOString().slice(0, 10);
+  const epochDay = Math.floor(wallMs / DAY_MS);
+  return (datesByEpochDay[epochDay] ??= new Date(wallMs)
+    .toISOString()
+    .slice(0, 10));
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {

@@ -57,9 +57,7 @@ export function AlarmEditorScreen({
         <Button
           label={t("common.save")}
           disabled={!hasSound}
-          onPress={() =>
-            leaveIfStored(saveAlarm({ ...draft, label: draft.label.trim() }))
-          }
+          onPress={() => leaveIfStored(saveAlarm(draft))}
           style={styles.save}
         />
       </View>
