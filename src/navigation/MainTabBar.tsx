@@ -38,7 +38,6 @@ export function MainTabBar({
           variant="tabLabel"
           color={focused ? "onSurface" : "onSurfaceVariant"}
           isCentered
-          style={styles.label}
         >
           {t(getTab(route).labelKey)}
         </Text>
@@ -74,7 +73,5 @@ export function MainTabBar({
 
 const styles = StyleSheet.create({
   tab: { flex: 1 },
-  // Taller than Paper's label box, which would clip enlarged text.
-  label: { minHeight: 24 },
   pressedTab: { opacity: 0.6 },
 });

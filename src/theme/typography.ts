@@ -45,7 +45,8 @@ export const typography = {
   button: createDisplayVariant("Medium", 18, 1.6),
   /** For labels in a chart or a dial, whose size is fixed. */
   annotation: { ...createSystemVariant("400", 13, 18), maxFontScale: 1.3 },
-  tabLabel: { ...createSystemVariant("500", 12, 16), maxFontScale: 1.3 },
+  /** Four labels fill a 320 dp tab bar, so they keep their size, as in the system's own tab bars. */
+  tabLabel: { ...createSystemVariant("500", 12, 16), maxFontScale: 1 },
   bodyStrong: createSystemVariant("500", 16, 22),
   body: createSystemVariant("400", 16, 22),
   label: createSystemVariant("500", 14, 19),

@@ -36,7 +36,7 @@ test("check 11: language", async () => {
     ["Wecker", "Noch keine Wecker"],
     ["Timer", "Noch keine Timer"],
     ["Statistik", "Hier erscheinen deine ersten Kniebeugen"],
-    ["Optionen", "Sprache"],
+    ["Einstellungen", "Sprache"],
   ]) {
     await openTab(tab);
     expect(screen.getByText(text)).toBeOnTheScreen();

@@ -1,7 +1,12 @@
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from "react-native";
 
 import { formatsAtom } from "../../../atoms/deviceAtoms";
 import { Card } from "../../../components/Card";
@@ -30,7 +35,9 @@ export function RepeatDaysField({
 }: RepeatDaysFieldProps): ReactElement {
   const { t } = useTranslation();
   const formats = useAtomValue(formatsAtom);
-  const fitsOneRow = useWindowDimensions().width - 2 * spacing.md >= WEEK_WIDTH;
+  const cardWidth = useWindowDimensions().width - 2 * spacing.lg;
+  const fitsOneRow = cardWidth + spacing.sm >= WEEK_WIDTH;
+  const reachesCardEdges = fitsOneRow && cardWidth < WEEK_WIDTH + spacing.md;
 
   function toggleDay(day: number): void {
     onChange(
@@ -47,7 +54,7 @@ export function RepeatDaysField({
         aria-label={t("repeat.title")}
         style={[styles.days, !fitsOneRow && styles.twoRows]}
       >
-        {formats.weekdays.map((day) => {
+        {formats.weekdays.map((day, index) => {
           const isSelected = value.includes(day);
           return (
             <Touchable
@@ -56,7 +63,10 @@ export function RepeatDaysField({
               aria-checked={isSelected}
               aria-label={formats.formatWeekday(day, "long")}
               onPress={() => toggleDay(day)}
-              style={styles.touchTarget}
+              style={[
+                styles.touchTarget,
+                reachesCardEdges && getInsetPadding(index),
+              ]}
             >
               <Card
                 fill={isSelected ? "primary" : "background"}
@@ -87,6 +97,17 @@ export function RepeatDaysField({
   );
 }
 
+/** Draws a smaller circle nearer to the row's centre, within a touch target of the same size. */
+function getInsetPadding(dayIndex: number): ViewStyle {
+  const totalPadding = 10;
+  const paddingRight = (totalPadding * dayIndex) / 6;
+  return {
+    paddingVertical: totalPadding / 2,
+    paddingLeft: totalPadding - paddingRight,
+    paddingRight,
+  };
+}
+
 const styles = StyleSheet.create({
   card: {
     paddingTop: spacing.md,
@@ -97,12 +118,11 @@ const styles = StyleSheet.create({
   days: {
     alignSelf: "center",
     flexDirection: "row",
-    flexWrap: "wrap",
     justifyContent: "center",
-    width: WEEK_WIDTH,
   },
   twoRows: {
-    width: 4 * MIN_TOUCH_SIZE + 3 * spacing.md,
+    flexWrap: "wrap",
+    width: 4 * (MIN_TOUCH_SIZE + spacing.md),
     columnGap: spacing.md,
   },
   touchTarget: {
