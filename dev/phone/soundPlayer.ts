@@ -17,6 +17,7 @@ export function createSoundPlayer(
       }
       await loopChannel.play(getSound(soundId).file);
     },
+    ensureAudible: async () => true,
     stop: loopChannel.stop,
     playCue(cueId) {
       if (!isFailing()) {

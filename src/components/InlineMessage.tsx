@@ -1,12 +1,7 @@
-import { type ReactElement, useEffect } from "react";
-import {
-  AccessibilityInfo,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from "react-native";
+import type { ReactElement } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { spacing } from "../theme/spacing";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -21,7 +16,7 @@ export function InlineMessage({
   text,
   style,
 }: InlineMessageProps): ReactElement {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  useAnnouncement(text);
   return (
     <View style={[styles.row, style]}>
       <Icon name="alert-circle-outline" color="error" size={18} />

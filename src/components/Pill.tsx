@@ -17,10 +17,7 @@ interface PillProps {
 export function Pill({ text, icon, isHighlighted }: PillProps): ReactElement {
   const color = isHighlighted ? "onPrimary" : "onSurface";
   return (
-    <Card
-      aria-live="polite"
-      style={[styles.pill, isHighlighted && styles.highlighted]}
-    >
+    <Card style={[styles.pill, isHighlighted && styles.highlighted]}>
       {icon && <Icon name={icon} color={color} size={20} />}
       <Text variant="button" color={color} isCentered>
         {text}

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -9,6 +9,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { useIsCompact } from "../hooks/useIsCompact";
 import { Text } from "./Text";
 
@@ -38,9 +39,9 @@ export function RepCounter({ reps, target }: RepCounterProps): ReactElement {
           withSpring(1, { duration: 450, dampingRatio: 0.45 }),
         ),
       );
-      AccessibilityInfo.announceForAccessibility(label);
     }
-  }, [label, reps, scale]);
+  }, [reps, scale]);
+  useAnnouncement(reps > 0 ? label : null);
 
   return (
     <Animated.View style={scaleStyle}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { Pill } from "./Pill";
 
 interface SquatHintProps {
@@ -9,6 +10,7 @@ interface SquatHintProps {
 
 export function SquatHint({ wasLastDipShallow }: SquatHintProps): ReactElement {
   const { t } = useTranslation();
+  useAnnouncement(wasLastDipShallow ? t("session.goLower") : null);
   return wasLastDipShallow ? (
     <Pill isHighlighted icon="arrow-down" text={t("session.goLower")} />
   ) : (

@@ -83,3 +83,13 @@ export function createFakeSystemSettings(platform: PlatformName) {
     },
   };
 }
+
+export function createFakeAppearance() {
+  const appearance = {
+    theme: "system",
+    setTheme(theme: string): void {
+      appearance.theme = theme;
+    },
+  };
+  return appearance;
+}

@@ -13,6 +13,7 @@ import { createFakeClock } from "./fakeClock";
 import {
   createFakeAlarmVolume,
   createFakeAlarmWindow,
+  createFakeAppearance,
   createFakeForegroundService,
   createFakeHaptics,
   createFakeSystemSettings,
@@ -58,6 +59,7 @@ export function createFakePhone({
   const fakes = {
     alarmVolume: createFakeAlarmVolume(),
     alarmWindow: createFakeAlarmWindow(() => isActive),
+    appearance: createFakeAppearance(),
     clock,
     foregroundService: createFakeForegroundService(platform),
     haptics: createFakeHaptics(),

@@ -11,6 +11,8 @@ export function createFakeSoundPlayer() {
     loadFaults: {} as Record<string, "reject" | "hang">,
     /** How long a sound takes to load. */
     latencyMs: 0,
+    /** Simulates an iPhone at volume 0, or an audio interruption. */
+    isMuted: false,
 
     async play(soundId: string): Promise<void> {
       const callCount = player.calls.push(`play:${soundId}`);
@@ -28,6 +30,8 @@ export function createFakeSoundPlayer() {
         }
       });
     },
+    ensureAudible: async (): Promise<boolean> =>
+      player.playingSoundId !== null && !player.isMuted,
     stop(): void {
       player.calls.push("stop");
       player.playingSoundId = null;

@@ -1,4 +1,10 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import Slider from "@react-native-community/slider";
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  within,
+} from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 
 import type { MotionReading } from "../../src/core/platform/motion";
@@ -46,7 +52,10 @@ export async function pressKeys(keys: string) {
 }
 
 export async function setSensitivity(level: number) {
-  fireEvent(screen.getByLabelText("Sensitivity"), "valueChange", level);
+  const slider = within(screen.getByLabelText("Sensitivity")).UNSAFE_getByType(
+    Slider,
+  );
+  fireEvent(slider, "valueChange", level);
   await advanceTime();
 }
 

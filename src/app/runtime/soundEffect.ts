@@ -19,7 +19,7 @@ export interface SoundEffect {
 /** Owns the one sound player. A ring takes it from a preview. */
 export function createSoundEffect(
   { services, store, i18n }: RuntimeContext,
-  onSoundSettled: () => void,
+  onSoundStateChange: () => void,
 ): SoundEffect {
   let current: { soundId: string; playback: RingPlayback } | null = null;
   let preview: SoundLoop | null = null;
@@ -49,7 +49,7 @@ export function createSoundEffect(
           playback: createRingPlayback(services, {
             soundIds: [ring.soundId, state.settings.defaultSoundId],
             text,
-            onSoundSettled,
+            onSoundStateChange,
           }),
         };
         current.playback.setText(text);

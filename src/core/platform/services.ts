@@ -1,3 +1,4 @@
+import type { Settings } from "../../models/settings";
 import type { CueId } from "../../models/sound";
 import type { MotionSensor } from "./motion";
 import type { NotificationScheduler, NotificationText } from "./notifications";
@@ -10,6 +11,11 @@ export interface SoundPlayer {
    * It may never settle, so callers apply a timeout.
    */
   play(soundId: string): Promise<void>;
+  /**
+   * Resolves to whether the looping sound can be heard. The system may have
+   * paused it, in which case it is restarted, or the iOS volume may be too low.
+   */
+  ensureAudible(): Promise<boolean>;
   /** Stops the looping sound and discards a load in progress. Cues continue. */
   stop(): void;
   /** Plays a short feedback sound once. A failure is ignored. */
@@ -58,6 +64,11 @@ export interface SystemSettings {
   open(id: SystemSettingId | "notifications"): Promise<void>;
 }
 
+/** Themes what the system draws for the app, such as the keyboard and the time dialog. */
+export interface NativeAppearance {
+  setTheme(theme: Settings["theme"]): void;
+}
+
 export interface KeyValueStorage {
   /** A missing key maps to null. */
   getMany(keys: string[]): Promise<Record<string, string | null>>;
@@ -95,6 +106,7 @@ export interface DeviceLocale {
 export interface Services {
   alarmVolume: AlarmVolume;
   alarmWindow: AlarmWindow;
+  appearance: NativeAppearance;
   clock: Clock;
   foregroundService: ForegroundService;
   haptics: Haptics;

@@ -5,8 +5,8 @@ import { createSoundLoop } from "../sounds/soundLoop";
 import { SECOND_MS } from "../time/units";
 import { withTimeout } from "../time/withTimeout";
 
-/** How soon a volume that the user lowers during a ring returns to the maximum. */
-const VOLUME_RESET_INTERVAL_MS = SECOND_MS;
+/** How soon a ring recovers from a lowered volume or an audio interruption. */
+const OUTPUT_CHECK_INTERVAL_MS = SECOND_MS;
 /** A slow scheduler may delay the sound by this much at most. */
 const DISMISS_TIMEOUT_MS = SECOND_MS;
 
@@ -25,30 +25,41 @@ interface RingPlaybackOptions {
   /** The sound to play, followed by its fallbacks. */
   soundIds: string[];
   text: NotificationText;
-  /** Called when the sound has started or every fallback has failed. */
-  onSoundSettled: () => void;
+  /** Called when the sound starts or stops being audible, or every fallback has failed. */
+  onSoundStateChange: () => void;
 }
 
 /** The sound, vibration, volume and foreground service of one ring. */
 export function createRingPlayback(
   services: Services,
-  { soundIds, text, onSoundSettled }: RingPlaybackOptions,
+  { soundIds, text, onSoundStateChange }: RingPlaybackOptions,
 ): RingPlayback {
   const { alarmVolume, foregroundService, haptics, scheduler } = services;
   const soundLoop = createSoundLoop(services.sound, soundIds, () =>
-    settleSound(true),
+    setSoundState("playing"),
   );
   let serviceText = text;
-  let soundState: "pending" | "playing" | "failed" = "pending";
+  let soundState: "pending" | "playing" | "muted" | "failed" = "pending";
   let soundStart: Promise<void> | null = null;
   let serviceStart: Promise<void> | null = null;
   let isServiceRunning = false;
   let isStopped = false;
-  let volumeTimer: ReturnType<typeof setInterval> | undefined;
+  let outputTimer: ReturnType<typeof setInterval> | undefined;
 
-  function settleSound(isPlaying: boolean): void {
-    soundState = isPlaying ? "playing" : "failed";
-    onSoundSettled();
+  function setSoundState(nextState: typeof soundState): void {
+    if (nextState !== soundState) {
+      soundState = nextState;
+      onSoundStateChange();
+    }
+  }
+
+  async function checkOutput(): Promise<void> {
+    alarmVolume.raise();
+    if (soundState === "playing" || soundState === "muted") {
+      setSoundState(
+        (await services.sound.ensureAudible()) ? "playing" : "muted",
+      );
+    }
   }
 
   async function startService(isAppActive: boolean): Promise<void> {
@@ -60,10 +71,7 @@ export function createRingPlayback(
 
   async function startSound(): Promise<void> {
     alarmVolume.raise();
-    volumeTimer = setInterval(
-      () => alarmVolume.raise(),
-      VOLUME_RESET_INTERVAL_MS,
-    );
+    outputTimer = setInterval(checkOutput, OUTPUT_CHECK_INTERVAL_MS);
     // A delivered notification plays the same sound. If it cannot be dismissed, both play.
     await Promise.allSettled([
       withTimeout(
@@ -75,7 +83,7 @@ export function createRingPlayback(
       return;
     }
     haptics.startVibration();
-    settleSound(await soundLoop.start());
+    setSoundState((await soundLoop.start()) ? "playing" : "failed");
   }
 
   return {
@@ -104,7 +112,7 @@ export function createRingPlayback(
     hasSoundFailed: () => soundState === "failed",
     stop() {
       isStopped = true;
-      clearInterval(volumeTimer);
+      clearInterval(outputTimer);
       soundLoop.stop();
       haptics.stopVibration();
       alarmVolume.restore();

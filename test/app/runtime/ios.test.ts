@@ -107,3 +107,28 @@ test("returns a timer to its instant after a zone change moved its trigger", asy
 
   expect(listPendingTimes(phone)[0]).toBe("2027-01-11T07:01:00.000Z");
 });
+
+test("lets the follow-ups ring while the app's own sound is muted", async () => {
+  const phone = await startRinging({ platform });
+  phone.scheduler.firedLog = [];
+
+  phone.sound.isMuted = true;
+  await advanceClock(60_000);
+
+  expect(listFiredTimes(phone)).toEqual([
+    "2027-01-11T07:00:30.000Z",
+    "2027-01-11T07:01:00.000Z",
+  ]);
+});
+
+test("suppresses the follow-ups again when the sound returns", async () => {
+  const phone = await startRinging({ platform });
+  phone.scheduler.firedLog = [];
+  phone.sound.isMuted = true;
+  await advanceClock(10_000);
+
+  phone.sound.isMuted = false;
+  await advanceClock(60_000);
+
+  expect(listFiredTimes(phone)).toEqual([]);
+});

@@ -27,7 +27,7 @@ test.each([
   ["alarm", "2027-01-11T15:00:00.000Z", "Wide awake and moving"],
   ["timer", "2027-01-11T07:00:00.000Z", "Fresh legs, fresh mind"],
 ] as const)(
-  "after a %s at %s says %s",
+  "for source %s at %s says %s",
   async (source, startedAt, expectedText) => {
     await renderSummary({ source, startedAt });
 

@@ -205,3 +205,11 @@ test("expands a licence to its text", async () => {
 
   expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
 });
+
+test("applies the theme to native controls", async () => {
+  const phone = await renderSettings("Theme");
+
+  await pressControl("radio", "Dark");
+
+  expect(phone.appearance.theme).toBe("dark");
+});

@@ -1,4 +1,5 @@
 import type { Services } from "../services";
+import { appearance } from "./appearance";
 import { createForegroundService } from "./foregroundService.android";
 import { haptics } from "./haptics.android";
 import { setKeepAwake } from "./keepAwake";
@@ -23,6 +24,7 @@ export function createServices(): Services {
         NativeAlarm.setShowWhenLocked(isEnabled),
       setKeepAwake,
     },
+    appearance,
     clock,
     foregroundService: createForegroundService(),
     haptics,

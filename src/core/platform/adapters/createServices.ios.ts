@@ -1,6 +1,7 @@
 import { Linking } from "react-native";
 
 import type { Services } from "../services";
+import { appearance } from "./appearance";
 import { haptics } from "./haptics.ios";
 import { setKeepAwake } from "./keepAwake";
 import { lifecycle } from "./lifecycle.ios";
@@ -16,6 +17,7 @@ export function createServices(): Services {
   return {
     alarmVolume: { raise: () => {}, restore: () => {} },
     alarmWindow: { setShowWhenLocked: () => {}, setKeepAwake },
+    appearance,
     clock,
     foregroundService: { start: async () => false, stop: async () => {} },
     haptics,

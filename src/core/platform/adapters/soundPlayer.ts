@@ -3,7 +3,15 @@ import Sound from "react-native-sound";
 import { getSound } from "../../sounds/catalog";
 import type { SoundPlayer } from "../services";
 
+/** The library implements this method, but omits it from its type declarations. */
+interface SoundWithVolume extends Sound {
+  getSystemVolume(callback: (volume: number) => void): void;
+}
+
 const INFINITE_LOOP_COUNT = -1;
+
+/** Two of the iPhone's 16 volume steps. */
+const MIN_AUDIBLE_VOLUME = 0.125;
 
 const PLATFORM_OPTIONS = {
   // Without mixing, the loss of audio focus would pause the ring.
@@ -15,6 +23,7 @@ const PLATFORM_OPTIONS = {
 export function createSoundPlayer(platform: "android" | "ios"): SoundPlayer {
   const { category, mixWithOthers, extension } = PLATFORM_OPTIONS[platform];
   let stopCurrent: (() => void) | null = null;
+  let loopingSound: Sound | null = null;
 
   Sound.setCategory(category, mixWithOthers);
 
@@ -35,6 +44,7 @@ export function createSoundPlayer(platform: "android" | "ios"): SoundPlayer {
 
   function stop(): void {
     stopCurrent?.();
+    loopingSound = null;
     stopCurrent = null;
   }
 
@@ -52,17 +62,43 @@ export function createSoundPlayer(platform: "android" | "ios"): SoundPlayer {
             }
             // iOS restarts a stopped but unreleased sound after an interruption.
             stopCurrent = () => sound.stop().release();
-            sound.setNumberOfLoops(INFINITE_LOOP_COUNT).play();
+            loopingSound = sound.setNumberOfLoops(INFINITE_LOOP_COUNT).play();
             resolve();
           })
           .catch(reject);
       });
     },
     stop,
+    async ensureAudible() {
+      const sound = loopingSound;
+      if (!sound || !(await readIsPlaying(sound))) {
+        loopingSound?.play();
+        return false;
+      }
+      // On Android the app sets the volume itself, and the library reads the wrong stream.
+      return (
+        platform === "android" ||
+        (await readSystemVolume(sound)) >= MIN_AUDIBLE_VOLUME
+      );
+    },
+
     playCue(cueId) {
       loadSound(`cue_${cueId}`)
         .then((sound) => sound.play(() => sound.release()))
         .catch(() => {});
     },
   };
+}
+
+/** Asks the native player, because `sound.isPlaying()` stays true after an interruption. */
+function readIsPlaying(sound: Sound): Promise<boolean> {
+  return new Promise((resolve) =>
+    sound.getCurrentTime((_seconds, isPlaying) => resolve(isPlaying)),
+  );
+}
+
+function readSystemVolume(sound: Sound): Promise<number> {
+  return new Promise((resolve) =>
+    (sound as SoundWithVolume).getSystemVolume(resolve),
+  );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 
 import { formatsAtom } from "../../../atoms/deviceAtoms";
+import { getAdjustableProps } from "../../../components/adjustableProps";
 import { getWeekday } from "../../../core/time/localDate";
 import type { LocalDate } from "../../../models/fields";
 import type { DailyStat } from "../../../models/records";
@@ -57,24 +58,23 @@ export function DayChart({
     }
   }
 
+  const adjustableProps = getAdjustableProps({
+    label: t("records.chart"),
+    min: 0,
+    max: stats.length - 1,
+    value: selectedIndex,
+    valueText: t("records.dayValue", {
+      day: formats.formatDate(selectedDate, "long"),
+      squats: t("common.squats", { count: stats[selectedIndex]?.reps ?? 0 }),
+    }),
+    decrementLabel: t("records.previousDay"),
+    incrementLabel: t("records.nextDay"),
+    onChange: selectIndex,
+  });
+
   return (
     <View
-      accessible
-      role="slider"
-      aria-label={t("records.chart")}
-      aria-valuemin={0}
-      aria-valuemax={stats.length - 1}
-      aria-valuenow={selectedIndex}
-      aria-valuetext={t("records.dayValue", {
-        day: formats.formatDate(selectedDate, "long"),
-        squats: t("common.squats", { count: stats[selectedIndex]?.reps ?? 0 }),
-      })}
-      accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        selectIndex(
-          selectedIndex + (nativeEvent.actionName === "increment" ? 1 : -1),
-        )
-      }
+      {...adjustableProps}
       onLayout={({ nativeEvent }) => {
         width.current = nativeEvent.layout.width;
       }}

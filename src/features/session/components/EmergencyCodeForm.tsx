@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
@@ -12,11 +12,15 @@ import {
   isMatchingEntry,
   recordFailure,
 } from "../../../core/session/emergencyCode";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { radius, spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/themes";
 
 /** Leaves room for spaces between the characters. */
 const MAX_ENTRY_LENGTH = 24;
+/** The default keyboard may be for kana, pinyin or Hangul. */
+const LATIN_KEYBOARD_TYPE =
+  Platform.OS === "ios" ? "ascii-capable" : "visible-password";
 
 interface EmergencyCodeFormProps {
   onAccept: () => unknown;
@@ -32,6 +36,7 @@ export function EmergencyCodeForm({
   const [hasMismatch, setHasMismatch] = useState(false);
   const characters = emergencyCode.code.split("");
   const wasReplaced = hasMismatch && emergencyCode.failures === 0;
+  useAnnouncement(wasReplaced ? t("emergency.replaced") : null);
 
   function handleChangeText(text: string): void {
     setEntry(text);
@@ -76,6 +81,7 @@ export function EmergencyCodeForm({
           label={t("emergency.entryLabel")}
           variant="numeral"
           autoFocus
+          keyboardType={LATIN_KEYBOARD_TYPE}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
@@ -91,7 +97,7 @@ export function EmergencyCodeForm({
         />
         {hasMismatch && <InlineMessage text={t("emergency.mismatch")} />}
         {wasReplaced && (
-          <Text aria-live="polite" variant="caption" color="onSurfaceVariant">
+          <Text variant="caption" color="onSurfaceVariant">
             {t("emergency.replaced")}
           </Text>
         )}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Text } from "../../../components/Text";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { useIsCompact } from "../../../hooks/useIsCompact";
 
 interface HeadlineProps {
@@ -9,6 +10,7 @@ interface HeadlineProps {
 
 export function Headline({ text }: HeadlineProps): ReactElement {
   const variant = useIsCompact() ? "title" : "headline";
+  useAnnouncement(text);
   return (
     <Text role="heading" variant={variant} isCentered>
       {text}

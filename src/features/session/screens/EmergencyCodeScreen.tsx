@@ -22,13 +22,12 @@ export function EmergencyCodeScreen({
   const dispatch = useSetAtom(dispatchAtom);
   usePreventRemove(true, onBack);
   return (
-    <Screen>
+    <Screen footer={countdown}>
       <Header title={t("emergency.title")} onBack={onBack} />
       <ScrollContent>
         <EmergencyCodeForm
           onAccept={() => dispatch({ type: "emergencyCodeAccepted" })}
         />
-        {countdown}
       </ScrollContent>
     </Screen>
   );

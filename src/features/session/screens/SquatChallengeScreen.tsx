@@ -9,6 +9,7 @@ import { RepCounter } from "../../../components/RepCounter";
 import { SquattingFigure } from "../../../components/scene/SquattingFigure";
 import { SquatHint } from "../../../components/SquatHint";
 import { Text } from "../../../components/Text";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { useRepCounting } from "../../../hooks/useRepCounting";
 import type { SquatSession } from "../../../models/session";
 import { EmergencyStopLink } from "../components/EmergencyStopLink";
@@ -33,6 +34,9 @@ export function SquatChallengeScreen({
     dispatch({ type: "repCounted" }),
   );
   const progress = getSunriseProgress(session);
+  useAnnouncement(
+    isSensorAvailable ? null : t("session.sensorUnavailableBody"),
+  );
 
   const footer = (
     <>
@@ -49,7 +53,7 @@ export function SquatChallengeScreen({
     return (
       <SessionLayout progress={0} footer={footer}>
         <Icon name="motion-sensor-off" color="primary" size={48} />
-        <Text role="alert" aria-live="assertive" variant="title" isCentered>
+        <Text role="alert" variant="title" isCentered>
           {t("session.sensorUnavailableTitle")}
         </Text>
         <Text isCentered>{t("session.sensorUnavailableBody")}</Text>

@@ -54,7 +54,7 @@ export function SummaryScreen({
       details={<SessionStats session={session} />}
       footer={<Button label={t("common.done")} onPress={onDone} />}
     >
-      <View accessible aria-live="polite" style={styles.message}>
+      <View accessible style={styles.message}>
         <Headline text={t(`summary.${kind}Title`)} />
         <Text variant="button" isCentered>
           {isMorningAlarm ? t("summary.morningBody") : t(`summary.${kind}Body`)}

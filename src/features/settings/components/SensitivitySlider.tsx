@@ -3,13 +3,14 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { getAdjustableProps } from "../../../components/adjustableProps";
 import { Text } from "../../../components/Text";
 import { MAX_SENSITIVITY, MIN_SENSITIVITY } from "../../../models/settings";
 import { MIN_TOUCH_SIZE, radius, spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/themes";
 import { useSettings } from "../hooks/useSettings";
 
-/** A Material 3 track under a transparent native slider, which handles touch and screen readers. */
+/** A Material 3 track under a transparent native slider, which handles touch. */
 export function SensitivitySlider(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -23,6 +24,17 @@ export function SensitivitySlider(): ReactElement {
     }
   }
 
+  const adjustableProps = getAdjustableProps({
+    label: t("settings.sensitivity"),
+    min: MIN_SENSITIVITY,
+    max: MAX_SENSITIVITY,
+    value: sensitivity,
+    valueText: String(sensitivity),
+    decrementLabel: t("settings.strict"),
+    incrementLabel: t("settings.easy"),
+    onChange: handleValueChange,
+  });
+
   return (
     <View style={styles.field}>
       <View aria-hidden style={styles.row}>
@@ -31,7 +43,7 @@ export function SensitivitySlider(): ReactElement {
           {sensitivity}
         </Text>
       </View>
-      <View>
+      <View {...adjustableProps}>
         <View style={styles.track}>
           <View
             style={[
@@ -53,23 +65,21 @@ export function SensitivitySlider(): ReactElement {
             ]}
           />
         </View>
-        <Slider
-          key={failureCount}
-          accessibilityLabel={t("settings.sensitivity")}
-          aria-valuemin={MIN_SENSITIVITY}
-          aria-valuemax={MAX_SENSITIVITY}
-          aria-valuenow={sensitivity}
-          minimumValue={MIN_SENSITIVITY}
-          maximumValue={MAX_SENSITIVITY}
-          step={1}
-          tapToSeek
-          value={sensitivity}
-          onValueChange={handleValueChange}
-          minimumTrackTintColor="transparent"
-          maximumTrackTintColor="transparent"
-          thumbTintColor="transparent"
-          style={styles.slider}
-        />
+        <View aria-hidden>
+          <Slider
+            key={failureCount}
+            minimumValue={MIN_SENSITIVITY}
+            maximumValue={MAX_SENSITIVITY}
+            step={1}
+            tapToSeek
+            value={sensitivity}
+            onValueChange={handleValueChange}
+            minimumTrackTintColor="transparent"
+            maximumTrackTintColor="transparent"
+            thumbTintColor="transparent"
+            style={styles.slider}
+          />
+        </View>
       </View>
       <View style={styles.row}>
         <Text variant="caption" color="onSurfaceVariant">

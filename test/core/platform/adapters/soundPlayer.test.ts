@@ -5,6 +5,8 @@ import { createSoundPlayer } from "../../../../src/core/platform/adapters/soundP
 jest.mock("react-native-sound", () =>
   Object.assign(
     jest.fn(() => ({
+      getCurrentTime: jest.fn((callback) => callback(1, true)),
+      getSystemVolume: jest.fn(),
       play: jest.fn().mockReturnThis(),
       release: jest.fn().mockReturnThis(),
       setNumberOfLoops: jest.fn().mockReturnThis(),
@@ -146,3 +148,34 @@ test("ignores a cue that fails to load", async () => {
 
   expect(cue.play).not.toHaveBeenCalled();
 });
+
+test("restarts a sound that the system paused", async () => {
+  const player = createSoundPlayer("ios");
+  player.play("siren");
+  const sound = await finishLoad(0);
+  sound.getCurrentTime.mockImplementation((callback) => callback(1, false));
+
+  const isAudible = await player.ensureAudible();
+
+  expect(isAudible).toBe(false);
+  expect(sound.play).toHaveBeenCalledTimes(2);
+});
+
+test.each([
+  ["ios", 0, false],
+  ["ios", 0.5, true],
+  ["android", 0, true],
+] as const)(
+  "on %s at media volume %d reports audibility %s",
+  async (platform, volume, expected) => {
+    const player = createSoundPlayer(platform);
+    player.play("siren");
+    const sound = await finishLoad(0);
+    sound.getSystemVolume.mockImplementation((callback) => {
+      callback(volume);
+      return sound;
+    });
+
+    expect(await player.ensureAudible()).toBe(expected);
+  },
+);

@@ -1,0 +1,11 @@
+import { useEffect } from "react";
+import { AccessibilityInfo } from "react-native";
+
+/** Makes a screen reader speak `text` whenever it changes. iOS has no live regions. */
+export function useAnnouncement(text: string | null): void {
+  useEffect(() => {
+    if (text !== null) {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  }, [text]);
+}
