@@ -31,3 +31,11 @@ test("a timer keeps its end time across a kill", async ({ app, panel }) => {
 
   await expect(app.getByText("Ends at 06:25")).toBeVisible();
 });
+
+test("a double tap on Pause leaves the timer paused", async ({ page, app }) => {
+  await page.clock.pauseAt("2027-01-11T06:10:00.000Z");
+
+  await app.getByRole("button", { name: "Pause" }).dblclick({ delay: 50 });
+
+  await expect(app.getByRole("button", { name: "Resume" })).toBeVisible();
+});

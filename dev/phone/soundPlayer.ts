@@ -1,5 +1,6 @@
 import type { SoundPlayer } from "../../src/core/platform/services";
 import { getSound } from "../../src/core/sounds/catalog";
+import { getCueFile } from "../../src/core/sounds/cues";
 import { type AudioChannel, createAudioChannel } from "./audioChannel";
 
 export function createSoundPlayer(
@@ -21,7 +22,7 @@ export function createSoundPlayer(
     stop: loopChannel.stop,
     playCue(cueId) {
       if (!isFailing()) {
-        cueChannel.play(`cue_${cueId}`).catch(console.error);
+        cueChannel.play(getCueFile(cueId)).catch(console.error);
       }
     },
   };

@@ -1,4 +1,10 @@
-import { createAlarm } from "../../test/fakes/factories";
+import { createWakeUpRing } from "../../src/core/rings/createRing";
+import {
+  createAlarm,
+  createSession,
+  NOW,
+  NOW_MS,
+} from "../../test/fakes/factories";
 import { ALARMS, LONGEST_LABEL } from "./sampleRecords";
 import type { ScreenState } from "./screenState";
 
@@ -42,6 +48,17 @@ export const ALARM_STATES: ScreenState[] = [
     getExpectedText: (t) => t("alarms.undoSkip"),
   },
   {
+    name: "alarms-wake-up-check",
+    setup: {
+      now: NOW,
+      state: {
+        alarms: ALARMS.slice(1),
+        pendingRings: [createWakeUpRing(createSession(), NOW_MS)],
+      },
+    },
+    getExpectedText: (t) => t("wakeUpCheck.pending", { time: "07:04" }),
+  },
+  {
     name: "alarms-missed",
     setup: {
       now: "2027-01-11T09:00:00.000Z",
@@ -83,7 +100,7 @@ export const ALARM_STATES: ScreenState[] = [
       await press("Work");
       await press(t("common.delete"));
     },
-    getExpectedText: (t) => t("alarms.deleted"),
+    getExpectedText: (t) => t("alarms.deleted", { count: 1 }),
   },
   {
     name: "alarms-limit",

@@ -61,6 +61,11 @@ export const SESSION_STATES: ScreenState[] = [
     getExpectedText: (t) => t("session.soundFailed"),
   },
   {
+    name: "ringing-wake-up-check",
+    setup: createRingingSetup({ isWakeUpCheck: true }),
+    getExpectedText: (t) => t("wakeUpCheck.unanswered"),
+  },
+  {
     name: "challenge-1-squat",
     setup: createChallengeSetup({ target: 1 }),
     getExpectedText: (t) => t("session.holdAtChest"),
@@ -105,7 +110,7 @@ export const SESSION_STATES: ScreenState[] = [
       conditions: ["writesFail"],
     },
     enter: performSquat,
-    getExpectedText: (t) => t("summary.wakeUpCheck"),
+    getExpectedText: (t) => t("faults.unsaved.title"),
   },
   {
     name: "summary-timer",

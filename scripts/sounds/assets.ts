@@ -1,4 +1,6 @@
 import { type SoundId, SOUNDS } from "../../src/core/sounds/catalog";
+import { getCueFile } from "../../src/core/sounds/cues";
+import type { CueId } from "../../src/models/sound";
 import { CLASSIC_COMPOSITIONS } from "./compositions/classic";
 import { CUES } from "./compositions/cues";
 import { GENTLE_COMPOSITIONS } from "./compositions/gentle";
@@ -29,7 +31,7 @@ const ASSETS: readonly Asset[] = [
     renderSignal: () => renderLoop(COMPOSITIONS[sound.id], sound.durationSec),
   })),
   ...Object.entries(CUES).map(([cueId, cue]) => ({
-    baseName: `cue_${cueId}`,
+    baseName: getCueFile(cueId as CueId),
     isLoop: false,
     renderSignal: () => renderCue(cue),
   })),

@@ -2,10 +2,8 @@ import type { i18n as I18n } from "i18next";
 import { atom } from "jotai";
 
 import type { Services } from "../core/platform/services";
-import type { PermissionId } from "../core/scheduling/permissions";
 import type { AppEvent } from "../core/state/reduceAppState";
 import type { StateQueue } from "../core/state/stateQueue";
-import { permissionsAtom } from "./faultAtoms";
 import { showSnackbarAtom } from "./snackbarAtoms";
 
 /** What the screens may ask of the runtime. */
@@ -41,24 +39,5 @@ export const dispatchAtom = atom(
       set(showSnackbarAtom, { text: i18n.t("faults.saveFailed") });
     }
     return isApplied;
-  },
-);
-
-/** Shows the system's prompt if it can still appear, and its settings page otherwise. */
-export const requestPermissionAtom = atom(
-  null,
-  async (get, set, id: PermissionId): Promise<void> => {
-    const { services, i18n, reconcile } = get(runtimeAtom);
-    const canPrompt =
-      id === "notifications" &&
-      get(permissionsAtom)?.notificationStatus === "undetermined";
-    try {
-      await (canPrompt
-        ? services.scheduler.requestPermission()
-        : services.systemSettings.open(id));
-    } catch {
-      set(showSnackbarAtom, { text: i18n.t("faults.openSettingsFailed") });
-    }
-    await reconcile();
   },
 );

@@ -21,3 +21,6 @@ export const isSessionRouteRequiredAtom = atom(
 
 /** Also true in the background, before the ring has a session. */
 export const isRingDueAtom = atom(false);
+
+/** The session that started the moment that another ended, in place of its summary. */
+export const queuedSessionIdAtom = atom<string | null>(null);

@@ -21,10 +21,7 @@ interface DialogProps {
   children: ReactNode;
 }
 
-/**
- * Open while mounted. It is the only user of react-native-modal, which must be
- * replaced before React Native 0.87.
- */
+/** Open while mounted. The only user of react-native-modal, which needs an API that React Native 0.87 removes. */
 export function Dialog({
   title,
   confirmLabel,

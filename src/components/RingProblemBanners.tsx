@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { permissionsAtom, ringProblemsAtom } from "../atoms/faultAtoms";
-import { requestPermissionAtom, runtimeAtom } from "../atoms/runtimeAtoms";
+import { requestPermissionAtom } from "../atoms/requestPermissionAtom";
+import { runtimeAtom } from "../atoms/runtimeAtoms";
 import { isBlocking, type RingProblem } from "../core/scheduling/permissions";
 import { Banner } from "./Banner";
 import type { IconName } from "./Icon";

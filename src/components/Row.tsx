@@ -18,7 +18,7 @@ interface RowProps extends Partial<
   icon?: IconName;
   iconColor?: ColorName;
   trailingIcon?: IconName;
-  /** A value or picture at the end. It may be a control only if the row is not pressable. */
+  /** A value or picture at the end. */
   trailing?: ReactNode;
 }
 

@@ -1,8 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import { useSetAtom } from "jotai";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { snackbarAtom } from "../atoms/snackbarAtoms";
 import { spacing } from "../theme/spacing";
 import { useColors } from "../theme/themes";
 import { SnackbarHost } from "./SnackbarHost";
@@ -26,6 +28,15 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const paddingBottom = isTab ? 0 : insets.bottom;
+  const setSnackbar = useSetAtom(snackbarAtom);
+
+  // A message belongs to its screen. That of a screen which closes passes to the one below.
+  useEffect(() => {
+    if (!isFocused) {
+      setSnackbar(null);
+    }
+  }, [isFocused, setSnackbar]);
+
   return (
     <View
       style={[

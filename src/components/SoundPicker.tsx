@@ -1,72 +1,106 @@
-import { useAtomValue } from "jotai";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import {
+  type LayoutChangeEvent,
+  type ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
 
-import { runtimeAtom } from "../atoms/runtimeAtoms";
-import { SOUNDS } from "../core/sounds/catalog";
-import { useIsVisible } from "../hooks/useIsVisible";
-import { SOUND_GROUPS } from "../models/sound";
+import { getSound, SOUNDS } from "../core/sounds/catalog";
+import { useSoundPreview } from "../hooks/useSoundPreview";
+import { SOUND_GROUPS, type SoundGroup } from "../models/sound";
 import { spacing } from "../theme/spacing";
+import { Header } from "./Header";
 import { RadioRow } from "./RadioRow";
+import { Screen } from "./Screen";
+import { ScrollContent } from "./ScrollContent";
 import { Section } from "./Section";
 import { Text } from "./Text";
 
+/** How far below the top the selected sound appears when the picker opens. */
+const SELECTION_OFFSET = 180;
+
 interface SoundPickerProps {
+  title: string;
   selectedSoundId: string;
   onSelect: (soundId: string) => void;
+  /** Further options, after the sounds. */
+  children?: ReactNode;
 }
 
-/** A tap selects and previews a sound. A second tap, or leaving, stops the preview. */
+/** A screen on which a tap selects and previews a sound. A second tap stops the preview. */
 export function SoundPicker({
+  title,
   selectedSoundId,
   onSelect,
+  children,
 }: SoundPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { previewSound } = useAtomValue(runtimeAtom);
-  const isVisible = useIsVisible();
-  const [previewSoundId, setPreviewSoundId] = useState<string | null>(null);
+  const { isPlaying, togglePreview } = useSoundPreview(selectedSoundId);
+  const [initialSound] = useState(getSound(selectedSoundId));
+  const scrollView = useRef<ScrollView>(null);
 
-  const playingSoundId =
-    previewSoundId === selectedSoundId ? previewSoundId : null;
-
-  useEffect(() => {
-    if (!isVisible) {
-      setPreviewSoundId(null);
-    } else if (playingSoundId !== null) {
-      return previewSound(playingSoundId);
-    }
-  }, [isVisible, playingSoundId, previewSound]);
+  function scrollToInitialSound({
+    nativeEvent: { layout },
+  }: LayoutChangeEvent): void {
+    const sounds = listSounds(initialSound.group);
+    const index = sounds.findIndex(({ id }) => id === initialSound.id);
+    const y =
+      layout.y + (layout.height * index) / sounds.length - SELECTION_OFFSET;
+    scrollView.current?.scrollTo({ y: Math.max(0, y), animated: false });
+  }
 
   function handlePress(soundId: string): void {
-    setPreviewSoundId(soundId === playingSoundId ? null : soundId);
+    togglePreview(soundId);
     onSelect(soundId);
   }
 
   return (
-    <>
+    <Screen>
+      <Header title={title} />
       <Text variant="caption" color="onSurfaceVariant" style={styles.hint}>
         {t("sounds.previewHint")}
       </Text>
-      {SOUND_GROUPS.map((group) => (
-        <Section key={group} title={t(`sounds.groups.${group}`)}>
-          {SOUNDS.filter((sound) => sound.group === group).map(
-            ({ id, nameKey }) => (
-              <RadioRow
-                key={id}
-                title={t(nameKey)}
-                trailingIcon={id === playingSoundId ? "volume-high" : undefined}
-                isSelected={id === selectedSoundId}
-                onPress={() => handlePress(id)}
-              />
-            ),
-          )}
-        </Section>
-      ))}
-    </>
+      <ScrollContent ref={scrollView}>
+        {SOUND_GROUPS.map((group) => (
+          <View
+            key={group}
+            onLayout={
+              group === initialSound.group ? scrollToInitialSound : undefined
+            }
+          >
+            <Section title={t(`sounds.groups.${group}`)}>
+              {listSounds(group).map(({ id, nameKey }) => (
+                <RadioRow
+                  key={id}
+                  title={t(nameKey)}
+                  trailingIcon={
+                    id === selectedSoundId && isPlaying
+                      ? "volume-high"
+                      : undefined
+                  }
+                  isSelected={id === selectedSoundId}
+                  onPress={() => handlePress(id)}
+                />
+              ))}
+            </Section>
+          </View>
+        ))}
+        {children}
+      </ScrollContent>
+    </Screen>
   );
 }
 
+function listSounds(group: SoundGroup): typeof SOUNDS {
+  return SOUNDS.filter((sound) => sound.group === group);
+}
+
 const styles = StyleSheet.create({
-  hint: { paddingHorizontal: spacing.sm },
+  hint: {
+    flexShrink: 0,
+    paddingHorizontal: spacing.xxl,
+    paddingBottom: spacing.sm,
+  },
 });

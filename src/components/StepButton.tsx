@@ -35,6 +35,7 @@ export function StepButton({
       label={label}
       fill="primaryContainer"
       color="onPrimaryContainer"
+      acceptsDoubleTap
       delayLongPress={HOLD_DELAY_MS}
       onPress={onStep}
       onLongPress={() => setIsHeld(true)}

@@ -4,9 +4,10 @@ import {
   type ReactNode,
   useRef,
 } from "react";
-import type { StyleProp, ViewStyle } from "react-native";
+import type { GestureResponderEvent, StyleProp, ViewStyle } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
+import { useDoubleTapDetector } from "../hooks/useDoubleTapDetector";
 import type { ColorName } from "../theme/colors";
 import { useColors } from "../theme/themes";
 
@@ -16,6 +17,8 @@ export interface TouchableProps extends Omit<
 > {
   /** If it returns a promise, further presses are ignored until that settles. */
   onPress: () => unknown;
+  /** For a control that people tap in quick succession on purpose. */
+  acceptsDoubleTap?: boolean;
   fill?: ColorName;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -24,16 +27,19 @@ export interface TouchableProps extends Omit<
 /** The base of every control: a pressed state, a role and no double submit. */
 export function Touchable({
   onPress,
+  acceptsDoubleTap,
   fill,
   style,
   children,
   ...props
 }: TouchableProps): ReactElement {
   const colors = useColors();
+  const detectDoubleTap = useDoubleTapDetector();
   const isPending = useRef(false);
 
-  function handlePress(): void {
-    if (isPending.current) {
+  function handlePress(event: GestureResponderEvent): void {
+    const isDoubleTap = detectDoubleTap(event);
+    if (isPending.current || (isDoubleTap && !acceptsDoubleTap)) {
       return;
     }
     const result = onPress();

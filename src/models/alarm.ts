@@ -25,6 +25,7 @@ export const alarmDraftSchema = z.object({
 
 export const alarmSchema = alarmDraftSchema.extend({
   enabled: z.boolean(),
+  /** A record of the plan. Scheduling derives its ids and never reads this. */
   notificationIds: z.array(z.string()),
   createdAt: instantSchema,
   /** The date of the first occurrence that has not fired. Null when there is none. */

@@ -10,6 +10,8 @@ import { ringDetailsSchema } from "./ring";
 
 export const squatSessionSchema = ringDetailsSchema.extend({
   id: idSchema,
+  /** Whether an unanswered wake-up check started the session. */
+  isWakeUpCheck: z.boolean(),
   reps: countSchema,
   state: z.enum([
     "ringing",

@@ -6,6 +6,7 @@ import { BottomNavigation } from "react-native-paper";
 
 import { Icon } from "../components/Icon";
 import { Text } from "../components/Text";
+import { useDoubleTapDetector } from "../hooks/useDoubleTapDetector";
 import type { TabRoutes } from "../models/routes";
 import { useColors } from "../theme/themes";
 
@@ -27,6 +28,7 @@ export function MainTabBar({
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const detectDoubleTap = useDoubleTapDetector();
   return (
     <BottomNavigation.Bar
       navigationState={state}
@@ -61,7 +63,7 @@ export function MainTabBar({
           accessibilityRole={accessibilityRole}
           aria-label={t(getTab(route).labelKey)}
           aria-selected={accessibilityState?.selected}
-          onPress={onPress}
+          onPress={(event) => !detectDoubleTap(event) && onPress?.(event)}
           style={({ pressed }) => [styles.tab, pressed && styles.pressedTab]}
         >
           {children}

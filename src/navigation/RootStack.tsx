@@ -8,8 +8,8 @@ import { AlarmEditorScreen } from "../features/alarms/screens/AlarmEditorScreen"
 import { AlarmSoundScreen } from "../features/alarms/screens/AlarmSoundScreen";
 import { OnboardingScreen } from "../features/onboarding/screens/OnboardingScreen";
 import { SessionScreen } from "../features/session/screens/SessionScreen";
+import { AboutScreen } from "../features/settings/screens/AboutScreen";
 import { AlarmCheckScreen } from "../features/settings/screens/AlarmCheckScreen";
-import { AppInfoScreen } from "../features/settings/screens/AppInfoScreen";
 import { DefaultSoundScreen } from "../features/settings/screens/DefaultSoundScreen";
 import { LanguageScreen } from "../features/settings/screens/LanguageScreen";
 import { LicencesScreen } from "../features/settings/screens/LicencesScreen";
@@ -42,7 +42,7 @@ export function RootStack({ hasSessionRoute }: RootStackProps): ReactElement {
           <Stack.Screen name="Language" component={LanguageScreen} />
           <Stack.Screen name="Theme" component={ThemeScreen} />
           <Stack.Screen name="SafetyNotice" component={SafetyNoticeScreen} />
-          <Stack.Screen name="About" component={AppInfoScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="Licences" component={LicencesScreen} />
         </>
       ) : (

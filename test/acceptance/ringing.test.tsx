@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createAlarm, createSession } from "../fakes/factories";
 import {
-  advanceTime,
+  advanceClockAndRender,
   killApp,
   launchApp,
   renderApp,
@@ -22,12 +22,12 @@ test("check 2: completing squats", async () => {
   const phone = await renderApp({
     state: { alarms: [createAlarm({ squatTarget: 5 })] },
   });
-  await advanceTime(60_000);
+  await advanceClockAndRender(60_000);
 
   await pressButton("Stop");
   await performSquats(phone, 5);
   await pressButton("Done");
-  await advanceTime(120_000);
+  await advanceClockAndRender(120_000);
   await openTab("Records");
 
   expect(readStoredValue(phone, "v1:sessions:2027-01")).toMatchObject([
@@ -56,9 +56,9 @@ test("check 4: ringing when the app is killed", async () => {
   });
   killApp(phone);
 
-  await advanceTime(160_000);
+  await advanceClockAndRender(160_000);
   await launchApp(phone);
-  await advanceTime(120_000);
+  await advanceClockAndRender(120_000);
 
   expect(listFiredTimes(phone)).toEqual([
     "2027-01-11T07:00:00.000Z",

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { createTimerRun } from "../fakes/factories";
-import { advanceTime, renderApp } from "../support/renderApp";
+import { advanceClockAndRender, renderApp } from "../support/renderApp";
 import { listPendingTimes } from "../support/startApp";
 import {
   openTab,
@@ -15,10 +15,10 @@ test("check 7: pausing a timer", async () => {
   await openTab("Timer");
   await pressKeys("200");
   await pressButton("Start");
-  await advanceTime(30_000);
+  await advanceClockAndRender(30_000);
 
   await pressButton("Pause");
-  await advanceTime(20_000);
+  await advanceClockAndRender(20_000);
   await pressButton("Resume");
 
   expect(screen.getByRole("timer")).toHaveTextContent("1:30");
@@ -30,7 +30,7 @@ test("check 8: timer end and history", async () => {
     state: { timerRuns: [createTimerRun({ squatTarget: 2 })] },
   });
   await openTab("Timer");
-  await advanceTime(120_000);
+  await advanceClockAndRender(120_000);
 
   await pressButton("Stop");
   await performSquats(phone, 2);

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createAlarm } from "../fakes/factories";
 import {
-  advanceTime,
+  advanceClockAndRender,
   killApp,
   launchApp,
   renderApp,
@@ -73,7 +73,7 @@ describe("unreadable storage during a ring", () => {
     });
     killApp(phone);
     phone.storage.failsReads = true;
-    await advanceTime(70_000);
+    await advanceClockAndRender(70_000);
     await launchApp(phone);
     return phone;
   }
@@ -124,7 +124,7 @@ describe("render error", () => {
 
   test("still lets the emergency code end a ring", async () => {
     const phone = await renderFailedScreen();
-    await advanceTime(60_000);
+    await advanceClockAndRender(60_000);
 
     await submitEmergencyCode(readEmergencyCode());
 

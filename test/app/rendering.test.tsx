@@ -1,6 +1,10 @@
 import { createSession, createTimerRun } from "../fakes/factories";
 import { createSitDownMotion } from "../fakes/syntheticMotion";
-import { advanceTime, renderApp, runSystemAction } from "../support/renderApp";
+import {
+  advanceClockAndRender,
+  renderApp,
+  runSystemAction,
+} from "../support/renderApp";
 import { listRenderedTexts, renderProfiledApp } from "../support/renderCounts";
 import { openTab, pressButton } from "../support/userActions";
 
@@ -20,9 +24,9 @@ test("commits nothing while only the measured depth changes", async () => {
 test("renders only the countdown on a tick", async () => {
   await renderApp({ state: { timerRuns: [createTimerRun()] } });
   await openTab("Timer");
-  await advanceTime(1000);
+  await advanceClockAndRender(1000);
 
-  const texts = await listRenderedTexts(() => advanceTime(1000));
+  const texts = await listRenderedTexts(() => advanceClockAndRender(1000));
 
   expect(texts).toEqual(["1:58"]);
 });
@@ -33,9 +37,9 @@ test("does not tick a countdown that is out of view", async () => {
   });
   await openTab("Timer");
   await openTab("Settings");
-  await advanceTime(1000);
+  await advanceClockAndRender(1000);
 
-  const commitCount = await countCommits(() => advanceTime(30_000));
+  const commitCount = await countCommits(() => advanceClockAndRender(30_000));
 
   expect(commitCount).toBe(0);
 });

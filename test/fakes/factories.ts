@@ -113,6 +113,7 @@ export function createSession(
     target: 5,
     soundId: "morning_bells",
     hasWakeUpCheck: false,
+    isWakeUpCheck: false,
     reps: 0,
     state: "ringing",
     ringCount: 1,

@@ -76,7 +76,7 @@ export function createFakePhone({
     timePicker: createFakeTimePicker(),
   } satisfies Services;
 
-  function launch(): Runtime {
+  function launchProcess(): Runtime {
     appProcess ??= startFakeProcess({ ...fakes, ...overrides });
     return appProcess.runtime;
   }
@@ -84,7 +84,7 @@ export function createFakePhone({
   /** Android starts the app without a screen for a system event. iOS does not. */
   function runHeadlessTask(): void {
     if (platform === "android") {
-      launch().reconcile();
+      launchProcess().reconcile();
     }
   }
 
@@ -101,7 +101,7 @@ export function createFakePhone({
     lifecycleListeners.notify();
   }
 
-  function kill(): void {
+  function killProcess(): void {
     appProcess?.kill();
     appProcess = null;
     setActive(false);
@@ -141,7 +141,7 @@ export function createFakePhone({
     /** Brings the app to the foreground, and launches it if necessary. */
     openApp(): Runtime {
       setActive(true);
-      return launch();
+      return launchProcess();
     },
     sendToBackground: (): void => setActive(false),
     /** Lets `durationMs` pass in the background without running the app's timers. */
@@ -151,16 +151,16 @@ export function createFakePhone({
       scheduler.fireDue();
     },
     /** Removes the app from Recents. Its notifications stay scheduled. */
-    killApp: kill,
+    killApp: killProcess,
     /** Android's "Force stop": the system alarms are cancelled, but still listed as pending. */
     forceStopApp(): void {
-      kill();
+      killProcess();
       scheduler.delivered.clear();
       scheduler.pending.forEach(({ id }) => scheduler.disarmedIds.add(id));
     },
     /** Powers off for `downtimeMs`, then boots and unlocks. */
     reboot(downtimeMs = 0): void {
-      kill();
+      killProcess();
       scheduler.delivered.clear();
       clock.offsetMs += downtimeMs;
       handleTimeChange();

@@ -34,10 +34,10 @@ export async function runSequence(
         await recorder.killApp(platform === "android" ? command.type : "kill");
         break;
       case "wait":
-        await passTime(recorder, command.durationMs);
+        await advancePhoneClock(recorder, command.durationMs);
         break;
       case "waitForRing":
-        await passTime(
+        await advancePhoneClock(
           recorder,
           getTimeUntilRingMs(phone) + command.durationMs,
         );
@@ -80,7 +80,7 @@ function getTimeUntilRingMs({ clock, scheduler }: FakePhone): number {
   return Math.max(0, Math.min(...delaysMs, 2 * DAY_MS));
 }
 
-async function passTime(
+async function advancePhoneClock(
   { recordStep }: RecordingPhone,
   durationMs: number,
 ): Promise<void> {

@@ -23,7 +23,7 @@ export function renderRinging({ state, ...setup }: PhoneSetup = {}) {
 
 export async function launchApp(phone: FakePhone) {
   render(<App runtime={phone.openApp()} />);
-  await advanceTime();
+  await advanceClockAndRender();
 }
 
 export function killApp(phone: FakePhone) {
@@ -32,7 +32,7 @@ export function killApp(phone: FakePhone) {
 }
 
 /** Advances the clock and renders the result. */
-export async function advanceTime(durationMs = 0) {
+export async function advanceClockAndRender(durationMs = 0) {
   await act(() => advanceClock(durationMs));
   // The render may have started more work, such as a storage read.
   await act(() => advanceClock());
@@ -43,7 +43,7 @@ export async function runSystemAction(action: () => unknown) {
   await act(async () => {
     action();
   });
-  await advanceTime();
+  await advanceClockAndRender();
 }
 
 /** Reports a size to an element, which the test renderer does not measure. */

@@ -2,7 +2,7 @@ import { render, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
 
 import { App } from "../../src/app/App";
-import { advanceTime } from "./renderApp";
+import { advanceClockAndRender } from "./renderApp";
 import { type PhoneSetup, setUpPhone } from "./startApp";
 
 /** Renders the app, and returns a function that counts the React commits that an action causes. */
@@ -14,7 +14,7 @@ export async function renderProfiledApp(setup?: PhoneSetup) {
       <App runtime={phone.openApp()} />
     </Profiler>,
   );
-  await advanceTime();
+  await advanceClockAndRender();
 
   async function countCommits(action: () => Promise<void>) {
     onRender.mockClear();

@@ -74,9 +74,13 @@ export async function dispatchEvent(phone: FakePhone, event: AppEvent) {
   return isApplied;
 }
 
+export function silenceRing(phone: FakePhone) {
+  return dispatchEvent(phone, { type: "ringSilenced" });
+}
+
 /** Presses Stop and counts `repCount` reps. */
 export async function countReps(phone: FakePhone, repCount: number) {
-  await dispatchEvent(phone, { type: "ringSilenced" });
+  await silenceRing(phone);
   for (let index = 0; index < repCount; index++) {
     await dispatchEvent(phone, { type: "repCounted" });
   }

@@ -10,13 +10,17 @@ import { BackHandler } from "react-native";
 import type { MotionReading } from "../../src/core/platform/motion";
 import type { FakePhone } from "../fakes/fakePhone";
 import { createRestMotion, createSquatMotion } from "../fakes/syntheticMotion";
-import { advanceTime, reportLayout, runSystemAction } from "./renderApp";
+import {
+  advanceClockAndRender,
+  reportLayout,
+  runSystemAction,
+} from "./renderApp";
 
 const READINGS_PER_SECOND = 50;
 
 export async function pressControl(role: string, name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
+  await advanceClockAndRender();
 }
 
 export function pressButton(name: string | RegExp) {
@@ -32,17 +36,17 @@ export async function openTab(name: string) {
 export async function openAlarm(name: RegExp) {
   // Gesture Handler's Pressable responds to `userEvent` only.
   await userEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
+  await advanceClockAndRender();
 }
 
 export async function swipeAlarm() {
-  fireEvent(screen.getByTestId("swipe-to-delete"), "swipeableOpen");
-  await advanceTime();
+  fireEvent(screen.getAllByTestId("swipe-to-delete")[0], "swipeableOpen");
+  await advanceClockAndRender();
 }
 
 export async function enterText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
+  await advanceClockAndRender();
 }
 
 export async function pressKeys(keys: string) {
@@ -56,7 +60,7 @@ export async function setSensitivity(level: number) {
     Slider,
   );
   fireEvent(slider, "valueChange", level);
-  await advanceTime();
+  await advanceClockAndRender();
 }
 
 export function readEmergencyCode(): string {
@@ -74,7 +78,7 @@ export async function submitEmergencyCode(entry: string) {
 export async function playMotion(phone: FakePhone, readings: MotionReading[]) {
   for (let index = 0; index < readings.length; index += READINGS_PER_SECOND) {
     const chunk = readings.slice(index, index + READINGS_PER_SECOND);
-    await advanceTime((1000 * chunk.length) / READINGS_PER_SECOND);
+    await advanceClockAndRender((1000 * chunk.length) / READINGS_PER_SECOND);
     await runSystemAction(() => phone.motion.emitReadings(chunk));
   }
 }

@@ -5,7 +5,7 @@ import type { NotificationKind } from "../../core/platform/notifications";
 import { getAudibleRing, getWakeUpPrompt } from "../../core/rings/ringQueries";
 import { isDue } from "../../core/rings/ringTiming";
 import { dismissNotifications } from "../../core/scheduling/dismissNotifications";
-import { describeNotifications } from "../../core/scheduling/notificationContent";
+import { createScheduledNotifications } from "../../core/scheduling/notificationContent";
 import type { PlannedNotification } from "../../core/scheduling/notificationSeries";
 import {
   type NotificationSync,
@@ -48,7 +48,7 @@ export function createNotificationEffect(
     const isSuperseded = (): boolean => latestRequest !== null;
     const [{ status }] = await Promise.allSettled([
       sync.syncNotifications(
-        describeNotifications(state, expected, i18n.t),
+        createScheduledNotifications(state, expected, i18n.t),
         isSuperseded,
       ),
     ]);

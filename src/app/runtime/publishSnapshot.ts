@@ -5,6 +5,7 @@ import { hasUnsavedStateAtom } from "../../atoms/faultAtoms";
 import {
   endedSessionAtom,
   isRingDueAtom,
+  queuedSessionIdAtom,
   wakeUpPromptAtom,
 } from "../../atoms/sessionAtoms";
 import { appStateAtom, loadStatusAtom } from "../../atoms/stateAtoms";
@@ -27,6 +28,9 @@ export const publishSnapshotAtom = atom(
     set(isRingDueAtom, getAudibleRing(state, nowMs) !== null);
     set(wakeUpPromptAtom, wakeUpPrompt);
 
+    if (endedSession) {
+      set(queuedSessionIdAtom, state.session?.id ?? null);
+    }
     if (state.session || wakeUpPrompt || !isAppActive) {
       set(endedSessionAtom, null);
     } else if (endedSession) {

@@ -60,6 +60,6 @@ export interface NotificationScheduler {
   saveDirectBootSchedule(notifications: ScheduledNotification[]): Promise<void>;
   permissionStatus(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
-  /** Calls `listener` on a delivery or a press while the app is in the foreground. */
+  /** Calls `listener` on a delivery, press or dismissal while the app is in the foreground. */
   subscribe(listener: () => void): () => void;
 }

@@ -14,7 +14,7 @@ import { serializeBackup } from "./notificationBackup";
 import type { PlannedNotification } from "./notificationSeries";
 
 /** Gives each planned notification its sound and its payload in the language of `t`. */
-export function describeNotifications(
+export function createScheduledNotifications(
   state: AppState,
   plan: PlannedNotification[],
   t: TFunction,

@@ -23,7 +23,7 @@ export interface PlannedNotification {
 export function listMainNotifications(
   ring: PendingRing,
 ): PlannedNotification[] {
-  const main = listIntervals(ring, 0, 1);
+  const main = listSeriesNotifications(ring, 0, 1);
   if (!ring.isWakeUpCheck) {
     return main;
   }
@@ -39,7 +39,7 @@ export function listMainNotifications(
 }
 
 export function listFollowUps(ring: PendingRing): PlannedNotification[] {
-  return listIntervals(ring, 1, FOLLOW_UP_COUNT);
+  return listSeriesNotifications(ring, 1, FOLLOW_UP_COUNT);
 }
 
 /**
@@ -54,7 +54,7 @@ export function listReRings(
   const ring = createSessionRing(session);
   const deadlineMs = getIdleDeadlineMs(session);
   const elapsedMs = (deadlineMs ?? nowMs) - getDueMs(ring);
-  const followUps = listIntervals(
+  const followUps = listSeriesNotifications(
     ring,
     Math.floor(elapsedMs / FOLLOW_UP_INTERVAL_MS) + 1,
     FOLLOW_UP_COUNT,
@@ -73,7 +73,7 @@ export function isIdleNotification(id: string): boolean {
   return id.endsWith(IDLE_ID_SUFFIX);
 }
 
-function listIntervals(
+function listSeriesNotifications(
   ring: PendingRing,
   firstIndex: number,
   count: number,

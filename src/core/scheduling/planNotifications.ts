@@ -61,7 +61,7 @@ function* generateByPriority(
   // 3. The coming week, so that an ignored occurrence does not lose the next.
   const nearRings = [...nextRings];
   for (let dayOffset = 0; dayOffset <= NEAR_HORIZON_DAYS; dayOffset++) {
-    const rings = listRepeats(
+    const rings = listRepeatRingsOn(
       state.alarms,
       addDays(today, dayOffset),
       timeZone,
@@ -81,7 +81,7 @@ function* generateByPriority(
     dayOffset <= FAR_HORIZON_DAYS;
     dayOffset++
   ) {
-    yield* listRepeats(
+    yield* listRepeatRingsOn(
       state.alarms,
       addDays(today, dayOffset),
       timeZone,
@@ -116,7 +116,7 @@ function listNextRings(
 }
 
 /** Lists the occurrences on `date` that follow an alarm's next one. */
-function listRepeats(
+function listRepeatRingsOn(
   alarms: Alarm[],
   date: LocalDate,
   timeZone: string,

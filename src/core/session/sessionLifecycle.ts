@@ -1,8 +1,13 @@
 import type { AppState } from "../../models/appState";
 import type { PendingRing } from "../../models/ring";
 import type { SquatSession } from "../../models/session";
+import { addMissedAlarm } from "../alarms/missedAlarms";
 import { mapItems } from "../lists";
-import { createWakeUpRing, pickRingDetails } from "../rings/createRing";
+import {
+  createSessionRing,
+  createWakeUpRing,
+  pickRingDetails,
+} from "../rings/createRing";
 import { isDue, sortByDueTime } from "../rings/ringTiming";
 import { toInstant } from "../time/instant";
 import { getLocalDate } from "../time/timeZone";
@@ -30,6 +35,7 @@ export function startDueSession(
   const session: SquatSession = {
     ...pickRingDetails(ring),
     id: sessionId,
+    isWakeUpCheck: ring.isWakeUpCheck,
     reps: 0,
     state: "ringing",
     ringCount: 1,
@@ -50,17 +56,22 @@ export function expireIdleTimeout(state: AppState, nowMs: number): AppState {
     : state;
 }
 
-/** Applies the relaunch rule: a session that started 10 minutes ago or more is force-stopped. */
+/** Applies the relaunch rule: a session that started 10 minutes ago or more is force-stopped and reported as missed. */
 export function expireInterruptedSession(
   state: AppState,
   nowMs: number,
 ): AppState {
-  const isExpired =
-    state.session &&
-    nowMs - Date.parse(state.session.startedAt) >= RESUME_TIMEOUT_MS;
-  return isExpired
-    ? applySessionEvent(state, { type: "resumeTimeoutExpired", nowMs })
-    : state;
+  const { session } = state;
+  if (!session || nowMs - Date.parse(session.startedAt) < RESUME_TIMEOUT_MS) {
+    return state;
+  }
+  return {
+    ...applySessionEvent(state, { type: "resumeTimeoutExpired", nowMs }),
+    missedAlarms: addMissedAlarm(
+      state.missedAlarms,
+      createSessionRing(session),
+    ),
+  };
 }
 
 /** Applies `event` to the open session and, if that ends it, to the rest of the state. */

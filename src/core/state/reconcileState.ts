@@ -1,7 +1,8 @@
 import type { AppState } from "../../models/appState";
-import type { MissedAlarm, PendingRing } from "../../models/ring";
+import type { PendingRing } from "../../models/ring";
 import type { TimerRun } from "../../models/timerRun";
 import { advanceAlarm } from "../alarms/advanceAlarm";
+import { addMissedAlarm } from "../alarms/missedAlarms";
 import { mapItems, removeItems } from "../lists";
 import { createTimerRing } from "../rings/createRing";
 import { hasOpenOccurrence } from "../rings/ringQueries";
@@ -11,7 +12,6 @@ import { finishRun, getEndMs, isFinished } from "../timer/timerRun";
 import { clampDeadlines } from "./clampDeadlines";
 
 const MAX_TIMER_HISTORY_COUNT = 50;
-const MAX_MISSED_ALARM_COUNT = 3;
 
 /** Decides from the state and the clock alone what is idle, due, missed or over. */
 export function reconcileState(
@@ -83,9 +83,7 @@ function removeExpiredRings(state: AppState, nowMs: number): AppState {
     pendingRings: removeItems(state.pendingRings, (ring) =>
       expiredRings.includes(ring),
     ),
-    missedAlarms: expiredRings
-      .filter((ring) => ring.source === "alarm")
-      .reduce(addMissedAlarm, state.missedAlarms),
+    missedAlarms: expiredRings.reduce(addMissedAlarm, state.missedAlarms),
   };
 }
 
@@ -116,15 +114,4 @@ function trimTimerHistory(state: AppState): AppState {
     ...state,
     timerRuns: removeItems(state.timerRuns, (run) => excessRuns.includes(run)),
   };
-}
-
-/** Keeps the latest miss of each alarm. */
-function addMissedAlarm(
-  missedAlarms: MissedAlarm[],
-  ring: PendingRing,
-): MissedAlarm[] {
-  return [
-    ...missedAlarms.filter(({ alarmId }) => alarmId !== ring.sourceId),
-    { alarmId: ring.sourceId, label: ring.label, dueAt: ring.dueAt },
-  ].slice(-MAX_MISSED_ALARM_COUNT);
 }

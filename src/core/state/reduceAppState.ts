@@ -52,6 +52,10 @@ export function reduceAppState(
       return {
         ...state,
         alarms: reduceAlarms(state.alarms, event, nowMs, timeZone),
+        pendingRings: removeItems(
+          state.pendingRings,
+          (ring) => ring.isWakeUpCheck && turnsAlarmOff(event, ring.sourceId),
+        ),
       };
     case "timerStarted":
     case "timerPaused":
@@ -100,4 +104,11 @@ export function reduceAppState(
     case "quarantineNoticeDismissed":
       return { ...state, hasQuarantineNotice: false };
   }
+}
+
+function turnsAlarmOff(event: AlarmEvent, alarmId: string): boolean {
+  const isTurningOff =
+    event.type === "alarmDeleted" ||
+    (event.type === "alarmToggled" && !event.enabled);
+  return isTurningOff && event.alarmId === alarmId;
 }

@@ -22,14 +22,14 @@ import {
   reduceAppState,
 } from "./reduceAppState";
 
-interface Context {
+interface TransitionContext {
   nowMs: number;
   timeZone: string;
   isAppActive: boolean;
 }
 
 /** A committed state, with everything that the effects derive from it. */
-export interface Snapshot extends Context {
+export interface Snapshot extends TransitionContext {
   state: AppState;
   plan: PlannedNotification[];
   nextDeadlineMs: number;
@@ -84,7 +84,7 @@ export function createStateQueue(
   async function planAndSave(
     stored: AppState,
     next: AppState,
-    context: Context,
+    context: TransitionContext,
     event?: AppEvent,
   ): Promise<Snapshot> {
     const plan = planNotifications(
@@ -171,7 +171,7 @@ export function createStateQueue(
 /** A session starts only when Ringing can be shown. */
 function advanceState(
   state: AppState,
-  { nowMs, timeZone, isAppActive }: Context,
+  { nowMs, timeZone, isAppActive }: TransitionContext,
 ): AppState {
   const reconciled = reconcileState(state, nowMs, timeZone);
   return isAppActive
@@ -183,7 +183,7 @@ function advanceState(
 function applyEvent(
   state: AppState,
   event: AppEvent,
-  context: Context,
+  context: TransitionContext,
 ): AppState {
   const result = reduceAppState(state, event, context.nowMs, context.timeZone);
   return isSessionEvent(event) && result.session

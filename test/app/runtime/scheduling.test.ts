@@ -193,7 +193,7 @@ describe("notification text", () => {
     },
   );
 
-  test("gives each alarm its own count and sound, and a title if it has no label", async () => {
+  test("describes each alarm with its own content", async () => {
     const alarms = [
       createAlarm(),
       createAlarm({ id: "alarm-2", squatTarget: 1, soundId: "siren" }),

@@ -38,7 +38,7 @@ describe("a failed write", () => {
     expect(listPendingTimes(phone)[0]).toBe("2027-01-11T07:00:00.000Z");
   });
 
-  test("is reported, but lets a ring start, count and end", async () => {
+  test("lets a ring start, count and end", async () => {
     const phone = await startApp({ state });
     phone.storage.failsWrites = true;
     await advanceClock(60_000);
@@ -47,6 +47,14 @@ describe("a failed write", () => {
 
     expect(phone.sound.cues.at(-1)).toBe("finish");
     expect(listPendingTimes(phone)[0]).toBe("2027-01-12T07:00:00.000Z");
+  });
+
+  test("is reported during a ring", async () => {
+    const phone = await startRinging();
+    phone.storage.failsWrites = true;
+
+    await countReps(phone, 1);
+
     expect(getAtomValue(phone, hasUnsavedStateAtom)).toBe(true);
   });
 

@@ -22,7 +22,7 @@ function startTimer(phone: FakePhone, durationSec: number, id = "timer-1") {
   });
 }
 
-test("schedules its end with follow-ups, and stores the notification's id", async () => {
+test("stores the id of the notification at its end", async () => {
   const phone = await startApp();
 
   await startTimer(phone, 300);
@@ -32,6 +32,13 @@ test("schedules its end with follow-ups, and stores the notification's id", asyn
     fireAtMs: Date.parse("2027-01-11T07:04Z"),
     payload: { title: "Timer" },
   });
+});
+
+test("schedules 20 follow-ups after its end", async () => {
+  const phone = await startApp();
+
+  await startTimer(phone, 300);
+
   expect(listPendingTimes(phone)).toHaveLength(21);
 });
 

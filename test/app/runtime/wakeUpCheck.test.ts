@@ -121,3 +121,17 @@ test("counts its 5 minutes from the latest squats", async () => {
 
   expect(listPendingTimes(phone)[0]).toBe("2027-01-11T07:06:00.000Z");
 });
+
+test.each([
+  { type: "alarmDeleted", alarmId: "alarm-1" },
+  { type: "alarmToggled", alarmId: "alarm-1", enabled: false },
+] as const)("is cancelled by $type for its alarm", async (event) => {
+  const phone = await startRinging({
+    state: { alarms: [createAlarm({ repeatDays: [1], hasWakeUpCheck: true })] },
+  });
+  await countReps(phone, 5);
+
+  await dispatchEvent(phone, event);
+
+  expect(phone.scheduler.pending.size).toBe(0);
+});

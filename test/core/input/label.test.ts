@@ -11,3 +11,11 @@ test("counts a surrogate pair as one character and never splits it", () => {
 test("replaces pasted line breaks and tabs with spaces", () => {
   expect(limitLabel("Get\nup\tnow")).toBe("Get up now");
 });
+
+test("does not leave half of a flag", () => {
+  expect(limitLabel("x" + "🇯🇵".repeat(15))).toBe("x" + "🇯🇵".repeat(14));
+});
+
+test("does not end with a joiner", () => {
+  expect(limitLabel("x".repeat(28) + "👩\u200D🚀")).toBe("x".repeat(28) + "👩");
+});

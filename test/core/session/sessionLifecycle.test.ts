@@ -25,6 +25,7 @@ test("starts a session with a copy of the ring's details on the local date", () 
 
   expect(result.pendingRings).toEqual([]);
   expect(result.session).toEqual({
+    isWakeUpCheck: false,
     id: "session-1",
     source: "alarm",
     sourceId: "alarm-1",

@@ -1,12 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createAlarm } from "../../fakes/factories";
-import { advanceTime, renderApp } from "../../support/renderApp";
+import { advanceClockAndRender, renderApp } from "../../support/renderApp";
 import type { PhoneSetup } from "../../support/startApp";
 import { readStoredValue } from "../../support/startApp";
 import {
   enterText,
   openAlarm,
+  openTab,
   pressButton,
   pressControl,
   spyOnBackButton,
@@ -139,10 +140,10 @@ describe("squat count", () => {
     const button = screen.getByRole("button", { name: "More squats" });
 
     fireEvent(button, "longPress");
-    await advanceTime(80);
-    await advanceTime(80);
+    await advanceClockAndRender(80);
+    await advanceClockAndRender(80);
     fireEvent(button, "pressOut");
-    await advanceTime(1000);
+    await advanceClockAndRender(1000);
 
     expect(screen.getByLabelText("Squats")).toHaveDisplayValue("12");
   });
@@ -229,4 +230,24 @@ describe("leaving", () => {
 
     expect(screen.getByLabelText("Label")).toHaveDisplayValue("");
   });
+});
+
+test("keeps the end of a full label when more is typed before it", async () => {
+  await renderNewAlarm();
+  await enterText("Label", "Wednesday swim with Maximilian");
+
+  await enterText("Label", "XWednesday swim with Maximilian");
+
+  expect(screen.getByLabelText("Label")).toHaveDisplayValue(
+    "Wednesday swim with Maximilian",
+  );
+});
+
+test("does not carry its confirmation to another tab", async () => {
+  await renderNewAlarm();
+  await pressButton("Save");
+
+  await openTab("Timer");
+
+  expect(screen.queryByText("Rings in 7 h 42 min")).toBeNull();
 });

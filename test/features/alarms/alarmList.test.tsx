@@ -1,8 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { createAlarm } from "../../fakes/factories";
 import {
-  advanceTime,
+  createAlarm,
+  createAlarms,
+  createSession,
+} from "../../fakes/factories";
+import {
+  advanceClockAndRender,
   renderApp,
   runSystemAction,
 } from "../../support/renderApp";
@@ -38,7 +42,7 @@ describe("next alarm", () => {
   test("counts down each minute", async () => {
     await renderSundayEvening();
 
-    await advanceTime(60_000);
+    await advanceClockAndRender(60_000);
 
     expect(screen.getByText("7 h 41 min")).toBeOnTheScreen();
   });
@@ -116,6 +120,16 @@ describe("deleting", () => {
     expect(listPendingTimes(phone)[0]).toBe("2027-01-11T07:00:00.000Z");
   });
 
+  test("of two alarms in succession is undone at once", async () => {
+    await renderApp({ state: { alarms: createAlarms(2) } });
+    await swipeAlarm();
+    await swipeAlarm();
+
+    await pressButton("Undo");
+
+    expect(screen.getAllByRole("switch")).toHaveLength(2);
+  });
+
   test("is available to a screen reader without a swipe", async () => {
     await renderSundayEvening();
 
@@ -124,7 +138,7 @@ describe("deleting", () => {
       "accessibilityAction",
       { nativeEvent: { actionName: "delete" } },
     );
-    await advanceTime();
+    await advanceClockAndRender();
 
     expect(screen.getByText("No alarms yet")).toBeOnTheScreen();
   });
@@ -188,4 +202,12 @@ test("refuses a 101st alarm", async () => {
       "You can have up to 100 alarms. Delete one to add another.",
     ),
   ).toBeOnTheScreen();
+});
+
+test("shows a session that was too old to resume as missed", async () => {
+  const session = createSession({ startedAt: "2027-01-11T07:00:00.000Z" });
+
+  await renderApp({ now: "2027-01-11T07:10:00.000Z", state: { session } });
+
+  expect(screen.getByText("Missed 07:00")).toBeOnTheScreen();
 });

@@ -1,7 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createCompletedSession } from "../../fakes/factories";
-import { advanceTime, renderApp, reportLayout } from "../../support/renderApp";
+import {
+  advanceClockAndRender,
+  renderApp,
+  reportLayout,
+} from "../../support/renderApp";
 import { openTab, pressButton, pressControl } from "../../support/userActions";
 
 const HISTORY = [
@@ -55,7 +59,7 @@ test("lists the sessions of a day tapped in the 30-day chart", async () => {
   reportLayout(getChart(), 300, 150);
 
   fireEvent(getChart(), "responderRelease", { nativeEvent: { locationX: 5 } });
-  await advanceTime();
+  await advanceClockAndRender();
 
   expect(screen.getByText(/Sunday,? 13 December/)).toBeOnTheScreen();
   expect(screen.getByText("60")).toBeOnTheScreen();
@@ -85,7 +89,7 @@ test("steps to a day without sessions", async () => {
 test("rolls over at midnight while open", async () => {
   await renderRecords("2027-01-11T23:59:30.000Z");
 
-  await advanceTime(30_000);
+  await advanceClockAndRender(30_000);
 
   expect(screen.getByLabelText("Today, 0, 2-day streak")).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { advanceTime, renderRinging } from "../../support/renderApp";
+import { advanceClockAndRender, renderRinging } from "../../support/renderApp";
 import {
   pressButton,
   readEmergencyCode,
@@ -31,7 +31,7 @@ test("accepts the code in lower case with spaces", async () => {
 test("gives way to Ringing after the idle timeout", async () => {
   await renderEmergencyCode();
 
-  await advanceTime(60_000);
+  await advanceClockAndRender(60_000);
 
   expect(screen.getByText("Ringing again")).toBeOnTheScreen();
 });
@@ -47,10 +47,18 @@ test("goes to Squat Challenge on Android's Back", async () => {
 
 test("does not restart the idle timeout when it is reopened", async () => {
   await renderEmergencyCode();
-  await advanceTime(20_000);
+  await advanceClockAndRender(20_000);
 
   await pressButton("Back");
   await pressButton("Emergency stop");
 
   expect(screen.getByRole("timer")).toHaveTextContent("Rings again in 40 s");
+});
+
+test("does not count an empty entry as a failure", async () => {
+  await renderEmergencyCode();
+
+  await submitEmergencyCode(" ");
+
+  expect(screen.queryByText("Code does not match")).toBeNull();
 });

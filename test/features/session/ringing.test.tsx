@@ -1,7 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
 import { createAlarm } from "../../fakes/factories";
-import { advanceTime, renderApp, renderRinging } from "../../support/renderApp";
+import {
+  advanceClockAndRender,
+  renderApp,
+  renderRinging,
+} from "../../support/renderApp";
 import {
   enterText,
   openTab,
@@ -37,7 +41,7 @@ test("says so when no sound can be played", async () => {
     },
   });
 
-  await advanceTime(3000);
+  await advanceClockAndRender(3000);
 
   expect(screen.getByText("The sound could not be played.")).toBeOnTheScreen();
 });
@@ -47,7 +51,7 @@ test("is not covered by a dialog that was open", async () => {
   await openTab("Settings");
   await pressButton("Clear history");
 
-  await advanceTime(60_000);
+  await advanceClockAndRender(60_000);
 
   expect(
     screen.queryByText("Clear history?", { includeHiddenElements: true }),
@@ -62,7 +66,7 @@ test("keeps ringing when it interrupts a sound preview", async () => {
   await pressButton("Default sound");
   await pressControl("radio", "Birdsong");
 
-  await advanceTime(60_000);
+  await advanceClockAndRender(60_000);
 
   expect(phone.sound.playingSoundId).toBe("siren");
 });
@@ -73,11 +77,26 @@ test("returns to the editor that it interrupted, with the typed text", async () 
   });
   await pressButton("Add alarm");
   await enterText("Label", "Flight");
-  await advanceTime(60_000);
+  await advanceClockAndRender(60_000);
 
   await pressButton("Stop");
   await performSquats(phone, 1);
   await pressButton("Done");
 
   expect(screen.getByLabelText("Label")).toHaveDisplayValue("Flight");
+});
+
+test("explains a ring that waited for the previous session", async () => {
+  const alarms = [
+    createAlarm({ squatTarget: 1 }),
+    createAlarm({ id: "alarm-2" }),
+  ];
+  const phone = await renderRinging({ state: { alarms } });
+
+  await pressButton("Stop");
+  await performSquats(phone, 1);
+
+  expect(
+    screen.getByText("That one’s done. This one was waiting."),
+  ).toBeOnTheScreen();
 });

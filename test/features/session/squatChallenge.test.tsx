@@ -6,7 +6,7 @@ import {
   createShallowBendMotion,
 } from "../../fakes/syntheticMotion";
 import {
-  advanceTime,
+  advanceClockAndRender,
   killApp,
   launchApp,
   renderRinging,
@@ -117,7 +117,7 @@ describe("sensor", () => {
   test("is reported when it goes silent", async () => {
     await renderChallenge();
 
-    await advanceTime(5000);
+    await advanceClockAndRender(5000);
 
     expect(screen.getByText("Can’t count squats")).toBeOnTheScreen();
   });
@@ -125,7 +125,7 @@ describe("sensor", () => {
   test("continues the count when it recovers", async () => {
     const phone = await renderChallenge();
     await performSquats(phone, 1);
-    await advanceTime(5000);
+    await advanceClockAndRender(5000);
 
     await performSquats(phone, 1);
 

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import type { SquatSession } from "../../../src/models/session";
 import { createSession } from "../../fakes/factories";
-import { advanceTime, renderApp } from "../../support/renderApp";
+import { advanceClockAndRender, renderApp } from "../../support/renderApp";
 import { performSquats, pressButton } from "../../support/userActions";
 
 async function renderSummary(overrides: Partial<SquatSession> = {}) {
@@ -46,8 +46,16 @@ test("stops showing over the lock screen when it is closed", async () => {
 describe("wake-up check", () => {
   async function renderPrompt() {
     await renderSummary({ hasWakeUpCheck: true });
-    await advanceTime(5 * 60_000);
+    await advanceClockAndRender(5 * 60_000);
   }
+
+  test("is shown on Alarms while it is pending", async () => {
+    await renderSummary({ hasWakeUpCheck: true });
+
+    await pressButton("Done");
+
+    expect(screen.getByText("Wake-up check at 07:04")).toBeOnTheScreen();
+  });
 
   test("asks five minutes after the squats", async () => {
     await renderPrompt();
@@ -59,7 +67,7 @@ describe("wake-up check", () => {
     await renderPrompt();
 
     await pressButton("I’m awake");
-    await advanceTime(120_000);
+    await advanceClockAndRender(120_000);
 
     expect(screen.getByText("No alarms yet")).toBeOnTheScreen();
   });
@@ -67,8 +75,11 @@ describe("wake-up check", () => {
   test("rings again after 60 s without an answer", async () => {
     await renderPrompt();
 
-    await advanceTime(60_000);
+    await advanceClockAndRender(60_000);
 
     expect(screen.getByText("2 squats to finish")).toBeOnTheScreen();
+    expect(
+      screen.getByText("The wake-up check got no answer"),
+    ).toBeOnTheScreen();
   });
 });

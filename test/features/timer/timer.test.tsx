@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import type { TimerRun } from "../../../src/models/timerRun";
 import { createTimerRun } from "../../fakes/factories";
 import {
-  advanceTime,
+  advanceClockAndRender,
   renderApp,
   runSystemAction,
 } from "../../support/renderApp";
@@ -75,7 +75,7 @@ describe("countdown", () => {
   test("ticks each second", async () => {
     await renderTimer([createTimerRun()]);
 
-    await advanceTime(1000);
+    await advanceClockAndRender(1000);
 
     expect(screen.getByRole("timer")).toHaveTextContent("1:59");
   });
@@ -109,7 +109,7 @@ describe("countdown", () => {
     const phone = await renderTimer([createTimerRun()]);
 
     await runSystemAction(phone.sendToBackground);
-    await advanceTime(45_000);
+    await advanceClockAndRender(45_000);
     await runSystemAction(phone.openApp);
 
     expect(screen.getByRole("timer")).toHaveTextContent("1:15");
@@ -118,7 +118,7 @@ describe("countdown", () => {
   test("ends in Ringing, titled Timer", async () => {
     await renderTimer([createTimerRun()]);
 
-    await advanceTime(120_000);
+    await advanceClockAndRender(120_000);
 
     expect(screen.getByRole("heading", { name: "Timer" })).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Stop" })).toBeOnTheScreen();

@@ -82,7 +82,7 @@ export function createAlarmOracle() {
     }
   }
 
-  function passTime(step: Step): Occurrence[] {
+  function advanceAlarms(step: Step): Occurrence[] {
     return [...alarms.values()]
       .filter(({ isEnabled }) => isEnabled)
       .flatMap((alarm) => {
@@ -100,12 +100,12 @@ export function createAlarmOracle() {
   return {
     /** Returns the occurrences that fell due in `step`, before or after its event. */
     applyStep(step: Step): Occurrence[] {
-      const occurrences = passTime(step);
+      const occurrences = advanceAlarms(step);
       if (!step.event) {
         return occurrences;
       }
       applyEvent(step.event, step);
-      return [...occurrences, ...passTime(step)];
+      return [...occurrences, ...advanceAlarms(step)];
     },
 
     /** For each alarm that must ring, the times of which one is its next. Usually there is one. */

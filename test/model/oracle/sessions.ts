@@ -27,14 +27,16 @@ export function trackSessions(steps: Step[]): SessionStep[] {
   return steps.map((step) => {
     const { isRunning, session, storageEntries } = step.after;
     if (isRollback(step)) {
-      openSession = adoptSession(JSON.parse(storageEntries["v1:session"]!));
+      openSession = createExpectedSession(
+        JSON.parse(storageEntries["v1:session"]!),
+      );
     }
     openSession &&= applyStep(openSession, step);
 
     let closedSession: ExpectedSession | null = null;
     if (isRunning && session?.id !== openSession?.id) {
       closedSession = openSession;
-      openSession = adoptSession(session);
+      openSession = createExpectedSession(session);
     } else if (isRunning && openSession?.isInterrupted) {
       openSession = { ...openSession, isInterrupted: false, endCause: null };
     }
@@ -42,7 +44,9 @@ export function trackSessions(steps: Step[]): SessionStep[] {
   });
 }
 
-function adoptSession(session: SquatSession | null): ExpectedSession | null {
+function createExpectedSession(
+  session: SquatSession | null,
+): ExpectedSession | null {
   return (
     session && {
       ...session,

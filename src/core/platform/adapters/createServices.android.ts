@@ -1,10 +1,11 @@
 import type { Services } from "../services";
 import { appearance } from "./appearance";
+import { clock } from "./clock";
 import { createForegroundService } from "./foregroundService.android";
 import { haptics } from "./haptics.android";
 import { setKeepAwake } from "./keepAwake";
 import { lifecycle } from "./lifecycle.android";
-import { clock, locale } from "./localization";
+import { locale } from "./localization";
 import { createMotionSensor } from "./motionSensor";
 import { scheduler } from "./scheduler.android";
 import { createSoundPlayer } from "./soundPlayer";

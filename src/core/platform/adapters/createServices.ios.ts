@@ -2,10 +2,11 @@ import { Linking } from "react-native";
 
 import type { Services } from "../services";
 import { appearance } from "./appearance";
+import { clock } from "./clock";
 import { haptics } from "./haptics.ios";
 import { setKeepAwake } from "./keepAwake";
 import { lifecycle } from "./lifecycle.ios";
-import { clock, locale } from "./localization";
+import { locale } from "./localization";
 import { createMotionSensor } from "./motionSensor";
 import { scheduler } from "./scheduler.ios";
 import { createSoundPlayer } from "./soundPlayer";

@@ -1,16 +1,6 @@
-import {
-  getCountry,
-  getLocales,
-  getTimeZone,
-  uses24HourClock,
-} from "react-native-localize";
+import { getCountry, getLocales, uses24HourClock } from "react-native-localize";
 
-import type { Clock, DeviceLocale } from "../services";
-
-export const clock: Clock = {
-  getNowMs: () => Date.now(),
-  getTimeZone,
-};
+import type { DeviceLocale } from "../services";
 
 export const locale: DeviceLocale = {
   getPreferences: () => ({

@@ -1,6 +1,7 @@
 import Sound from "react-native-sound";
 
 import { getSound } from "../../sounds/catalog";
+import { getCueFile } from "../../sounds/cues";
 import type { SoundPlayer } from "../services";
 
 /** The library implements this method, but omits it from its type declarations. */
@@ -83,7 +84,7 @@ export function createSoundPlayer(platform: "android" | "ios"): SoundPlayer {
     },
 
     playCue(cueId) {
-      loadSound(`cue_${cueId}`)
+      loadSound(getCueFile(cueId))
         .then((sound) => sound.play(() => sound.release()))
         .catch(() => {});
     },

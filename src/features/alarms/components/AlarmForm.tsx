@@ -10,7 +10,7 @@ import { Row } from "../../../components/Row";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { Section } from "../../../components/Section";
 import { SquatTargetField } from "../../../components/SquatTargetField";
-import { Switch } from "../../../components/Switch";
+import { SwitchTrack } from "../../../components/SwitchTrack";
 import { hasDuplicate } from "../../../core/alarms/alarmQueries";
 import { getSound } from "../../../core/sounds/catalog";
 import type { AlarmDraft } from "../../../models/alarm";
@@ -82,13 +82,10 @@ export function AlarmForm({
           icon="eye-check-outline"
           title={t("wakeUpCheck.title")}
           description={t("wakeUpCheck.description")}
-          trailing={
-            <Switch
-              label={t("wakeUpCheck.title")}
-              isOn={draft.hasWakeUpCheck}
-              onChange={(hasWakeUpCheck) => onChange({ hasWakeUpCheck })}
-            />
-          }
+          role="switch"
+          aria-checked={draft.hasWakeUpCheck}
+          trailing={<SwitchTrack isOn={draft.hasWakeUpCheck} />}
+          onPress={() => onChange({ hasWakeUpCheck: !draft.hasWakeUpCheck })}
         />
       </Section>
     </ScrollContent>

@@ -1,18 +1,20 @@
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Pressable } from "react-native-gesture-handler";
 
 import { formatsAtom } from "../../../atoms/deviceAtoms";
 import { ringProblemsAtom } from "../../../atoms/faultAtoms";
 import { Card } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
-import { Switch } from "../../../components/Switch";
+import { SwitchTrack } from "../../../components/SwitchTrack";
 import { Text } from "../../../components/Text";
+import { Touchable } from "../../../components/Touchable";
 import { getRingTitle } from "../../../core/i18n/ringTitle";
+import { useDoubleTapDetector } from "../../../hooks/useDoubleTapDetector";
 import type { Alarm } from "../../../models/alarm";
-import { spacing } from "../../../theme/spacing";
+import { radius, spacing } from "../../../theme/spacing";
 import { useColors } from "../../../theme/themes";
 import { useAlarmActions } from "../hooks/useAlarmActions";
 import { AlarmSchedule } from "./AlarmSchedule";
@@ -26,10 +28,12 @@ interface AlarmRowProps {
 export function AlarmRow({ alarm }: AlarmRowProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const detectDoubleTap = useDoubleTapDetector();
   const formats = useAtomValue(formatsAtom);
   const areNotificationsOff =
     useAtomValue(ringProblemsAtom).includes("notifications");
-  const { editAlarm, toggleAlarm, toggleSkip, deleteAlarm } = useAlarmActions();
+  const { editAlarm, setAlarmEnabled, setAlarmSkipped, deleteAlarm } =
+    useAlarmActions();
   const label = getRingTitle({ label: alarm.label, source: "alarm" }, t);
   const time = formats.formatTime(alarm);
   const color = alarm.enabled ? "onSurface" : "onSurfaceVariant";
@@ -45,7 +49,7 @@ export function AlarmRow({ alarm }: AlarmRowProps): ReactElement {
           onAccessibilityAction={({ nativeEvent }) =>
             nativeEvent.actionName === "delete" && deleteAlarm(alarm.id)
           }
-          onPress={() => editAlarm(alarm)}
+          onPress={(event) => !detectDoubleTap(event) && editAlarm(alarm)}
           style={({ pressed }) => [
             styles.summary,
             pressed && { backgroundColor: colors.ripple },
@@ -68,18 +72,20 @@ export function AlarmRow({ alarm }: AlarmRowProps): ReactElement {
             </Card>
           )}
         </Pressable>
-        <View style={styles.switch}>
-          <Switch
-            label={`${label}, ${time}`}
-            isOn={alarm.enabled}
-            onChange={(enabled) => toggleAlarm(alarm.id, enabled)}
-          />
-        </View>
+        <Touchable
+          role="switch"
+          aria-label={`${label}, ${time}`}
+          aria-checked={alarm.enabled}
+          onPress={() => setAlarmEnabled(alarm.id, !alarm.enabled)}
+          style={styles.switch}
+        >
+          <SwitchTrack isOn={alarm.enabled} />
+        </Touchable>
         {alarm.repeatDays.length > 0 && alarm.nextDate !== null && (
           <SkipNextRow
             nextDate={alarm.nextDate}
             skippedDate={alarm.skippedDate}
-            onChange={(isSkipped) => toggleSkip(alarm.id, isSkipped)}
+            onChange={(isSkipped) => setAlarmSkipped(alarm.id, isSkipped)}
           />
         )}
       </Card>
@@ -106,5 +112,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     marginBottom: spacing.xs,
   },
-  switch: { position: "absolute", top: spacing.sm, right: spacing.md },
+  switch: {
+    position: "absolute",
+    top: spacing.sm,
+    right: spacing.md,
+    borderRadius: radius.full,
+  },
 });

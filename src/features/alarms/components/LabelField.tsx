@@ -23,8 +23,11 @@ export function LabelField({ value, onChange }: LabelFieldProps): ReactElement {
 
   function handleChangeText(text: string): void {
     const label = limitLabel(text);
-    setWasTruncated(label.length < text.length);
-    onChange(label);
+    const isTooLong = label.length < text.length;
+    setWasTruncated(isTooLong);
+    // Typing into the middle of a full label must not push its end out.
+    const isFull = Array.from(value).length === MAX_LABEL_LENGTH;
+    onChange(isTooLong && isFull ? value : label);
   }
 
   return (

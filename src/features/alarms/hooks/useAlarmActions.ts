@@ -16,6 +16,7 @@ import {
 } from "../../../models/alarm";
 import { DEFAULT_SQUAT_TARGET } from "../../../models/fields";
 import { alarmChangesAtom } from "../alarmChangesAtom";
+import { deleteAlarmAtom } from "../deleteAlarmAtom";
 import { formatRingsIn } from "../formatRingsIn";
 
 const NEW_ALARM_FIELDS = {
@@ -32,8 +33,8 @@ interface AlarmActions {
   addAlarm(): void;
   editAlarm(alarm: Alarm): void;
   saveAlarm(draft: AlarmDraft): Promise<boolean>;
-  toggleAlarm(alarmId: string, enabled: boolean): Promise<boolean>;
-  toggleSkip(alarmId: string, isSkipped: boolean): Promise<boolean>;
+  setAlarmEnabled(alarmId: string, enabled: boolean): Promise<boolean>;
+  setAlarmSkipped(alarmId: string, isSkipped: boolean): Promise<boolean>;
   deleteAlarm(alarmId: string): Promise<boolean>;
 }
 
@@ -44,18 +45,15 @@ export function useAlarmActions(): AlarmActions {
   const navigation = useNavigation();
   const store = useStore();
 
-  function findAlarm(alarmId: string): Alarm | undefined {
-    return store.get(alarmsAtom).find(({ id }) => id === alarmId);
-  }
-
   function openEditor(initialDraft: AlarmDraft, isNew: boolean): void {
     store.set(alarmChangesAtom, {});
     navigation.navigate("AlarmEdit", { initialDraft, isNew });
   }
 
-  function runWithinLimit(action: () => void): void {
+  function addAlarm(): void {
     if (store.get(alarmsAtom).length < MAX_ALARM_COUNT) {
-      action();
+      const soundId = store.get(settingsAtom).defaultSoundId;
+      openEditor({ ...NEW_ALARM_FIELDS, id: createId(), soundId }, true);
     } else {
       store.set(showSnackbarAtom, {
         text: t("alarms.limitReached", { limit: MAX_ALARM_COUNT }),
@@ -68,7 +66,7 @@ export function useAlarmActions(): AlarmActions {
     event: AppEvent,
   ): Promise<boolean> {
     const isApplied = await store.set(dispatchAtom, event);
-    const alarm = findAlarm(alarmId);
+    const alarm = store.get(alarmsAtom).find(({ id }) => id === alarmId);
     if (isApplied && alarm?.enabled) {
       store.set(showSnackbarAtom, {
         text: formatRingsIn(alarm, clock.getNowMs(), clock.getTimeZone(), t),
@@ -77,49 +75,19 @@ export function useAlarmActions(): AlarmActions {
     return isApplied;
   }
 
-  async function deleteAlarm(alarmId: string): Promise<boolean> {
-    const alarm = findAlarm(alarmId);
-    const isApplied = await store.set(dispatchAtom, {
-      type: "alarmDeleted",
-      alarmId,
-    });
-    if (isApplied && alarm) {
-      const restoreAlarm = (): unknown =>
-        store.set(dispatchAtom, { type: "alarmRestored", alarm });
-      store.set(showSnackbarAtom, {
-        text: t("alarms.deleted"),
-        action: {
-          label: t("common.undo"),
-          onPress: () => runWithinLimit(restoreAlarm),
-        },
-      });
-    }
-    return isApplied;
-  }
-
   return {
-    addAlarm: () =>
-      runWithinLimit(() =>
-        openEditor(
-          {
-            ...NEW_ALARM_FIELDS,
-            id: createId(),
-            soundId: store.get(settingsAtom).defaultSoundId,
-          },
-          true,
-        ),
-      ),
+    addAlarm,
     editAlarm: (alarm) => openEditor(alarmDraftSchema.parse(alarm), false),
     saveAlarm: (draft) =>
       dispatchAndConfirm(draft.id, { type: "alarmSaved", draft }),
-    toggleAlarm: (alarmId, enabled) =>
+    setAlarmEnabled: (alarmId, enabled) =>
       dispatchAndConfirm(alarmId, { type: "alarmToggled", alarmId, enabled }),
-    toggleSkip: (alarmId, isSkipped) =>
+    setAlarmSkipped: (alarmId, isSkipped) =>
       dispatchAndConfirm(alarmId, {
         type: "alarmSkipToggled",
         alarmId,
         isSkipped,
       }),
-    deleteAlarm,
+    deleteAlarm: (alarmId) => store.set(deleteAlarmAtom, alarmId),
   };
 }

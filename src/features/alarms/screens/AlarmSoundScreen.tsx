@@ -3,7 +3,6 @@ import { useAtom } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { DetailScreen } from "../../../components/DetailScreen";
 import { RadioRow } from "../../../components/RadioRow";
 import { Section } from "../../../components/Section";
 import { SoundPicker } from "../../../components/SoundPicker";
@@ -19,8 +18,11 @@ export function AlarmSoundScreen({
   const selectSound = (soundId: string): void =>
     setChanges({ ...changes, soundId });
   return (
-    <DetailScreen title={t("alarmEdit.sound")}>
-      <SoundPicker selectedSoundId={selectedSoundId} onSelect={selectSound} />
+    <SoundPicker
+      title={t("alarmEdit.sound")}
+      selectedSoundId={selectedSoundId}
+      onSelect={selectSound}
+    >
       <Section>
         <RadioRow
           title={t("alarmEdit.noSound")}
@@ -29,6 +31,6 @@ export function AlarmSoundScreen({
           onPress={() => selectSound(NO_SOUND_ID)}
         />
       </Section>
-    </DetailScreen>
+    </SoundPicker>
   );
 }

@@ -17,6 +17,7 @@ import { spacing } from "../../../theme/spacing";
 import { AlarmRow } from "../components/AlarmRow";
 import { MissedAlarmBanners } from "../components/MissedAlarmBanners";
 import { NextAlarmCard } from "../components/NextAlarmCard";
+import { WakeUpCheckBanner } from "../components/WakeUpCheckBanner";
 import { useAlarmActions } from "../hooks/useAlarmActions";
 
 const ADD_BUTTON_SIZE = 68;
@@ -56,6 +57,7 @@ export function AlarmsTabScreen(): ReactElement {
             <RingProblemBanners />
             <StorageBanners />
             <MissedAlarmBanners />
+            <WakeUpCheckBanner />
             {hasAlarms && <NextAlarmCard />}
           </>
         }

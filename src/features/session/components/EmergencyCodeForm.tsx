@@ -44,6 +44,9 @@ export function EmergencyCodeForm({
   }
 
   async function submitEntry(): Promise<void> {
+    if (entry.trim() === "") {
+      return;
+    }
     if (isMatchingEntry(emergencyCode, entry)) {
       await onAccept();
       return;

@@ -23,7 +23,6 @@ export function SessionStats({ session }: SessionStatsProps): ReactElement {
     useAtomValue(recordSummaryAtom).streaks,
     session.localDate,
   );
-  // Negative if the clock was set back during the session.
   const durationMs =
     Date.parse(session.endedAt ?? session.startedAt) -
     Date.parse(session.startedAt);
@@ -34,7 +33,7 @@ export function SessionStats({ session }: SessionStatsProps): ReactElement {
       label: t("summary.squats", { count: session.reps }),
     },
     {
-      value: formatDuration(Math.max(0, Math.round(durationMs / SECOND_MS))),
+      value: formatDuration(Math.round(durationMs / SECOND_MS)),
       label: t("summary.timeTaken"),
     },
     ...(streakDays > 0 && session.source !== "test"

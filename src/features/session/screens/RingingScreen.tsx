@@ -1,3 +1,4 @@
+import type { ParseKeys } from "i18next";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -5,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { formatsAtom } from "../../../atoms/deviceAtoms";
 import { hasSoundFailedAtom } from "../../../atoms/faultAtoms";
+import { queuedSessionIdAtom } from "../../../atoms/sessionAtoms";
 import { Button } from "../../../components/Button";
 import { Pill } from "../../../components/Pill";
 import { Text } from "../../../components/Text";
@@ -32,6 +34,7 @@ export function RingingScreen({
   const { width } = useWindowDimensions();
   const isCompact = useIsCompact();
   const hasSoundFailed = useAtomValue(hasSoundFailedAtom);
+  const reasonKey = getReasonKey(session, useAtomValue(queuedSessionIdAtom));
   const time = useAtomValue(formatsAtom).formatTimeAt(useMinuteClock());
 
   const footer = (
@@ -63,14 +66,26 @@ export function RingingScreen({
           })}
         />
       </View>
-      {session.state === "reRinging" && (
-        <Text isCentered>{t("session.ringingAgain")}</Text>
-      )}
+      {reasonKey && <Text isCentered>{t(reasonKey)}</Text>}
       {hasSoundFailed && (
         <Pill icon="volume-off" text={t("session.soundFailed")} />
       )}
     </SessionLayout>
   );
+}
+
+/** Explains a ring that the user may not expect. */
+function getReasonKey(
+  session: SquatSession,
+  queuedSessionId: string | null,
+): ParseKeys | null {
+  if (session.state === "reRinging") {
+    return "session.ringingAgain";
+  }
+  if (session.isWakeUpCheck) {
+    return "wakeUpCheck.unanswered";
+  }
+  return session.id === queuedSessionId ? "session.queued" : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { usePreventRemove } from "@react-navigation/native";
-import { useAtom, useAtomValue, useSetAtom } from "jotai";
+import { useAtom, useAtomValue } from "jotai";
 import { type ReactElement, useEffect } from "react";
 import { Keyboard, StatusBar } from "react-native";
 
@@ -8,7 +8,6 @@ import {
   sessionAtom,
   wakeUpPromptAtom,
 } from "../../../atoms/sessionAtoms";
-import { snackbarAtom } from "../../../atoms/snackbarAtoms";
 import { SceneTheme } from "../../../components/scene/SceneTheme";
 import { OpenSessionScreen } from "./OpenSessionScreen";
 import { SummaryScreen } from "./SummaryScreen";
@@ -19,14 +18,10 @@ export function SessionScreen(): ReactElement {
   const session = useAtomValue(sessionAtom);
   const wakeUpPrompt = useAtomValue(wakeUpPromptAtom);
   const [endedSession, setEndedSession] = useAtom(endedSessionAtom);
-  const setSnackbar = useSetAtom(snackbarAtom);
   usePreventRemove(true, () => {});
 
-  // Both belong to the screen that the ring interrupted.
-  useEffect(() => {
-    Keyboard.dismiss();
-    setSnackbar(null);
-  }, [setSnackbar]);
+  // The interrupted screen's keyboard would cover Stop.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <SceneTheme>

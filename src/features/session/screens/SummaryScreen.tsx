@@ -6,11 +6,11 @@ import { StyleSheet, View } from "react-native";
 
 import { timeZoneAtom } from "../../../atoms/deviceAtoms";
 import { hasUnsavedStateAtom } from "../../../atoms/faultAtoms";
-import { pendingRingsAtom } from "../../../atoms/stateAtoms";
 import { Button } from "../../../components/Button";
 import { Pill } from "../../../components/Pill";
 import { Text } from "../../../components/Text";
 import { getTimeOfDay } from "../../../core/time/timeZone";
+import { useWakeUpCheckText } from "../../../hooks/useWakeUpCheckText";
 import type { SquatSession } from "../../../models/session";
 import { CheeringFigure } from "../components/CheeringFigure";
 import { Headline } from "../components/Headline";
@@ -33,9 +33,7 @@ export function SummaryScreen({
 }: SummaryScreenProps): ReactElement {
   const { t } = useTranslation();
   const hasUnsavedState = useAtomValue(hasUnsavedStateAtom);
-  const hasWakeUpCheck = useAtomValue(pendingRingsAtom).some(
-    (ring) => ring.isWakeUpCheck,
-  );
+  const wakeUpCheckText = useWakeUpCheckText();
   const { hour } = getTimeOfDay(
     Date.parse(session.startedAt),
     useAtomValue(timeZoneAtom),
@@ -60,8 +58,8 @@ export function SummaryScreen({
           {isMorningAlarm ? t("summary.morningBody") : t(`summary.${kind}Body`)}
         </Text>
       </View>
-      {hasWakeUpCheck && (
-        <Pill icon="eye-check-outline" text={t("summary.wakeUpCheck")} />
+      {wakeUpCheckText !== null && (
+        <Pill icon="eye-check-outline" text={wakeUpCheckText} />
       )}
       {hasUnsavedState && (
         <Pill

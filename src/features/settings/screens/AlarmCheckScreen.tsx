@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { permissionsAtom } from "../../../atoms/faultAtoms";
-import { requestPermissionAtom } from "../../../atoms/runtimeAtoms";
+import { requestPermissionAtom } from "../../../atoms/requestPermissionAtom";
 import { DetailScreen } from "../../../components/DetailScreen";
 import { Icon } from "../../../components/Icon";
 import { RingProblemBanners } from "../../../components/RingProblemBanners";

@@ -10,12 +10,17 @@ import { spacing } from "../../../theme/spacing";
 
 interface DurationDisplayProps {
   entry: string;
+  isInvalid: boolean;
 }
 
-export function DurationDisplay({ entry }: DurationDisplayProps): ReactElement {
+export function DurationDisplay({
+  entry,
+  isInvalid,
+}: DurationDisplayProps): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const { hours, minutes, seconds } = splitEntry(entry);
+  const typedColor = isInvalid ? "error" : "primary";
   const fields = [
     { value: hours, unit: t("timer.hourUnit"), isTyped: entry.length > 4 },
     { value: minutes, unit: t("timer.minuteUnit"), isTyped: entry.length > 2 },
@@ -36,12 +41,12 @@ export function DurationDisplay({ entry }: DurationDisplayProps): ReactElement {
         <Text
           key={unit}
           variant={isCompact ? "stat" : "durationEntry"}
-          color={isTyped ? "primary" : "outline"}
+          color={isTyped ? typedColor : "outline"}
         >
           {padTwoDigits(value)}
           <Text
             variant="button"
-            color={isTyped ? "primary" : "onSurfaceVariant"}
+            color={isTyped ? typedColor : "onSurfaceVariant"}
           >
             {unit}
           </Text>

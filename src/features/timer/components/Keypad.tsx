@@ -30,6 +30,7 @@ export function Keypad({
         <Touchable
           key={digits}
           fill="card"
+          acceptsDoubleTap
           onPress={() => onDigits(digits)}
           style={keyStyle}
         >
@@ -39,6 +40,7 @@ export function Keypad({
       <Touchable
         aria-label={t("timer.deleteDigit")}
         fill="card"
+        acceptsDoubleTap
         onPress={onDelete}
         onLongPress={onClear}
         style={keyStyle}

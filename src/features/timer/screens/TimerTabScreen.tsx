@@ -5,7 +5,6 @@ import type { ScrollView } from "react-native";
 
 import { showSnackbarAtom } from "../../../atoms/snackbarAtoms";
 import { openTimerRunAtom } from "../../../atoms/stateAtoms";
-import { Button } from "../../../components/Button";
 import { RingProblemBanners } from "../../../components/RingProblemBanners";
 import { Screen } from "../../../components/Screen";
 import { ScrollContent } from "../../../components/ScrollContent";
@@ -14,6 +13,7 @@ import { formatDuration } from "../../../core/time/duration";
 import { useIsCompact } from "../../../hooks/useIsCompact";
 import type { TimerRun } from "../../../models/timerRun";
 import { RunningTimer } from "../components/RunningTimer";
+import { StartButton } from "../components/StartButton";
 import { TimerHistory } from "../components/TimerHistory";
 import { TimerSetup } from "../components/TimerSetup";
 import { useTimerForm } from "../hooks/useTimerForm";
@@ -26,12 +26,12 @@ export function TimerTabScreen(): ReactElement {
   const hasOpenRun = openRun !== undefined;
   const scrollView = useRef<ScrollView>(null);
   const form = useTimerForm();
-  const { error, fillDuration, setSquatTarget } = form;
+  const { fillDuration, setSquatTarget } = form;
 
-  // The countdown and the duration's message both appear at the top.
+  // The countdown and the keypad replace each other at the top.
   useEffect(() => {
     scrollView.current?.scrollTo({ y: 0 });
-  }, [error, hasOpenRun]);
+  }, [hasOpenRun]);
 
   const refillForm = useCallback(
     (run: TimerRun) => {
@@ -49,16 +49,17 @@ export function TimerTabScreen(): ReactElement {
     [fillDuration, hasOpenRun, setSquatTarget, showSnackbar, t],
   );
 
-  const startButton = !hasOpenRun && (
-    <Button icon="play" label={t("timer.start")} onPress={form.startTimer} />
-  );
-
   return (
-    <Screen isTab footer={isCompact && startButton}>
+    <Screen
+      isTab
+      footer={
+        isCompact && !hasOpenRun && <StartButton form={form} showsSquatTarget />
+      }
+    >
       <ScrollContent ref={scrollView}>
         <TabTitle title={t("tabs.timer")} />
         {openRun ? <RunningTimer run={openRun} /> : <TimerSetup form={form} />}
-        {!isCompact && startButton}
+        {!isCompact && !hasOpenRun && <StartButton form={form} />}
         {hasOpenRun && <RingProblemBanners />}
         <TimerHistory onSelect={refillForm} />
       </ScrollContent>

@@ -1,9 +1,7 @@
 import { getTimeZone } from "react-native-localize";
 
-import {
-  clock,
-  locale,
-} from "../../../../src/core/platform/adapters/localization";
+import { clock } from "../../../../src/core/platform/adapters/clock";
+import { locale } from "../../../../src/core/platform/adapters/localization";
 
 jest.mock("react-native-localize", () => ({
   getCountry: () => "HK",

@@ -11,7 +11,7 @@ import { spacing } from "../../../theme/spacing";
 import { LinkRow } from "../components/LinkRow";
 import { SunriseCard } from "../components/SunriseCard";
 
-export function AppInfoScreen(): ReactElement {
+export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <DetailScreen title={t("about.title")}>

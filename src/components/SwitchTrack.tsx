@@ -5,21 +5,18 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { MIN_TOUCH_SIZE, radius, spacing } from "../theme/spacing";
+import { radius, spacing } from "../theme/spacing";
 import { useColors } from "../theme/themes";
-import { Touchable } from "./Touchable";
 
 const THUMB_TRAVEL = 20;
 const THUMB_TIMING = { duration: 150 };
 
-interface SwitchProps {
-  label: string;
+interface SwitchTrackProps {
   isOn: boolean;
-  onChange: (isOn: boolean) => unknown;
 }
 
-/** The Material 3 switch. Paper only wraps each platform's older one. */
-export function Switch({ label, isOn, onChange }: SwitchProps): ReactElement {
+/** Draws the Material 3 switch inside a control with the switch role. Paper has only the older style. */
+export function SwitchTrack({ isOn }: SwitchTrackProps): ReactElement {
   const colors = useColors();
   const trackStyle = isOn
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
@@ -32,36 +29,23 @@ export function Switch({ label, isOn, onChange }: SwitchProps): ReactElement {
   }));
 
   return (
-    <Touchable
-      role="switch"
-      aria-label={label}
-      aria-checked={isOn}
-      onPress={() => onChange(!isOn)}
-      style={styles.touchTarget}
-    >
-      <View style={[styles.track, trackStyle]}>
-        <Animated.View
-          style={[
-            styles.thumb,
-            { backgroundColor: isOn ? colors.onPrimary : colors.outline },
-            thumbStyle,
-          ]}
-        />
-      </View>
-    </Touchable>
+    <View style={[styles.track, trackStyle]}>
+      <Animated.View
+        style={[
+          styles.thumb,
+          { backgroundColor: isOn ? colors.onPrimary : colors.outline },
+          thumbStyle,
+        ]}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  touchTarget: {
-    height: MIN_TOUCH_SIZE,
-    justifyContent: "center",
-    paddingHorizontal: spacing.sm,
-    borderRadius: radius.full,
-  },
   track: {
     width: 52,
     height: 32,
+    margin: spacing.sm,
     padding: 2,
     borderWidth: 2,
     borderRadius: radius.full,
