@@ -52,7 +52,7 @@ export function listLayoutFaults(
     const range = document.createRange();
     const box = findBox(node.parentElement!).getBoundingClientRect();
     for (const { 0: word, index } of text.matchAll(
-      /[\p{Script=Latin}\d:.,]+|\S/gu,
+      /[\p{Script=Latin}\d:.,]+|[^\s\u00ad]/gu,
     )) {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);

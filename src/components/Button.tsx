@@ -22,7 +22,7 @@ const TEXT_VARIANTS = {
 
 interface ButtonProps extends Pick<
   TouchableProps,
-  "onPress" | "style" | "disabled" | "accessibilityHint"
+  "onPress" | "style" | "disabled" | "acceptsDoubleTap" | "accessibilityHint"
 > {
   label: string;
   icon?: IconName;

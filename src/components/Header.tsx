@@ -23,6 +23,7 @@ export function Header({ title, isForm, onBack }: HeaderProps): ReactElement {
       <IconButton
         icon={isForm ? "close" : "arrow-left"}
         label={isForm ? t("common.close") : t("common.back")}
+        acceptsDoubleTap
         onPress={onBack ?? navigation.goBack}
       />
       <Text role="heading" variant="heading">

@@ -54,7 +54,7 @@ export function Row({
     return <View style={styles.row}>{content}</View>;
   }
   return (
-    <Touchable onPress={onPress} style={styles.row} {...props}>
+    <Touchable acceptsDoubleTap onPress={onPress} style={styles.row} {...props}>
       {content}
     </Touchable>
   );

@@ -17,7 +17,7 @@ export interface TouchableProps extends Omit<
 > {
   /** If it returns a promise, further presses are ignored until that settles. */
   onPress: () => unknown;
-  /** For a control that people tap in quick succession on purpose. */
+  /** For a control on which a quick second tap is intended or harmless. */
   acceptsDoubleTap?: boolean;
   fill?: ColorName;
   style?: StyleProp<ViewStyle>;

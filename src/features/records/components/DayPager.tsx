@@ -36,12 +36,14 @@ export function DayPager({
       </View>
       <IconButton
         icon="chevron-left"
+        acceptsDoubleTap
         label={t("records.previousDay")}
         disabled={localDate === dates[0]}
         onPress={() => onSelect(addDays(localDate, -1))}
       />
       <IconButton
         icon="chevron-right"
+        acceptsDoubleTap
         label={t("records.nextDay")}
         disabled={localDate === dates.at(-1)}
         onPress={() => onSelect(addDays(localDate, 1))}

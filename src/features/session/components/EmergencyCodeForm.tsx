@@ -105,7 +105,11 @@ export function EmergencyCodeForm({
           </Text>
         )}
       </View>
-      <Button label={t("emergency.submit")} onPress={submitEntry} />
+      <Button
+        acceptsDoubleTap
+        label={t("emergency.submit")}
+        onPress={submitEntry}
+      />
     </View>
   );
 }
