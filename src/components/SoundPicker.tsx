@@ -40,10 +40,15 @@ export function SoundPicker({
   const { isPlaying, togglePreview } = useSoundPreview(selectedSoundId);
   const [initialSound] = useState(getSound(selectedSoundId));
   const scrollView = useRef<ScrollView>(null);
+  const hasScrolled = useRef(false);
 
   function scrollToInitialSound({
     nativeEvent: { layout },
   }: LayoutChangeEvent): void {
+    if (hasScrolled.current) {
+      return;
+    }
+    hasScrolled.current = true;
     const sounds = listSounds(initialSound.group);
     const index = sounds.findIndex(({ id }) => id === initialSound.id);
     const y =

@@ -18,10 +18,10 @@ const STOP_OFFSETS = {
 
 /** Positions in percent. They avoid the centre, where the text is. */
 const STARS = [
-  { x: 7, y: 13, radius: 1.2, opacity: 0.7 },
+  { x: 4, y: 13, radius: 1.2, opacity: 0.7 },
   { x: 22, y: 9, radius: 0.9, opacity: 0.4 },
-  { x: 71, y: 11, radius: 1, opacity: 0.5 },
-  { x: 88, y: 15, radius: 1.5, opacity: 0.8 },
+  { x: 71, y: 8, radius: 1, opacity: 0.5 },
+  { x: 94, y: 10, radius: 1.5, opacity: 0.8 },
   { x: 96, y: 29, radius: 0.9, opacity: 0.45 },
   { x: 3, y: 36, radius: 0.9, opacity: 0.4 },
   { x: 12, y: 59, radius: 1.2, opacity: 0.4 },
