@@ -16,7 +16,7 @@ const LIMITS: Limit[] = [
   { metric: "ordinaryRepsPerMinute", max: 0.15 },
   { metric: "shakingRepsPerMinute", max: 0 },
   { metric: "verticalRepsPerMinute", max: 5 },
-  { metric: "sitDownCountedPercent", max: 0.5 },
+  { metric: "sitDownCountedPercent", max: 0.1 },
   { metric: "timelyRepPercent", min: 99 },
 ];
 

@@ -2,6 +2,7 @@ import type { Dip } from "./dipFinder";
 import type { SensitivityThresholds } from "./sensitivity";
 import {
   getDifferences,
+  getMean,
   getRootMeanSquare,
   getStandardDeviation,
   getSum,
@@ -12,8 +13,13 @@ import { getAngleDeg } from "./vector";
 const MIN_SHALLOW_DEPTH_M = 0.08;
 /** Deeper than a tall person's full squat. */
 const MAX_DEPTH_M = 1.3;
-/** RMS. Rocking the torso out of a chair stays just below this; shaking is above it. */
-const MAX_HORIZONTAL_G = 0.39;
+/**
+ * The mean over the descent: up to 0.33 g in a squat. The ascent is excluded, because rocking the
+ * torso out of a chair is as strong as gentle shaking.
+ */
+const MAX_DESCENT_HORIZONTAL_G = 0.4;
+/** A body falls at 1 g at most. The margin allows for the movement of the arms. */
+const MAX_DOWNWARD_G = 1.5;
 /** RMS acceleration for each metre of depth. A hand accelerates far more sharply than a body. */
 const MAX_INTENSITY_G_PER_M = 1.2;
 /** Vertical acceleration is what a quick squat consists of, so it weighs less in the intensity. */
@@ -35,6 +41,7 @@ export function classifyDip(
   if (
     depthM < MIN_SHALLOW_DEPTH_M ||
     depthM > MAX_DEPTH_M ||
+    isShaking(dip) ||
     isTooIntense(dip) ||
     isSwing(dip) ||
     isRough(dip) ||
@@ -51,20 +58,28 @@ export function classifyDip(
   return depthM >= minDepthM ? "squat" : "shallow";
 }
 
-/** Rejects shaking, waving and bouncing. */
+/** Rejects acceleration that only an arm produces, at any depth. */
+function isShaking({ frames, bottomFrame }: Dip): boolean {
+  const descentFrames = frames.filter(
+    (frame) => frame.timestampMs < bottomFrame.timestampMs,
+  );
+  const horizontalG = getMean(descentFrames.map((frame) => frame.horizontalG));
+  return (
+    horizontalG > MAX_DESCENT_HORIZONTAL_G ||
+    frames.some((frame) => frame.verticalG < -MAX_DOWNWARD_G)
+  );
+}
+
+/** Rejects acceleration that is too strong for the depth: waving and bouncing. */
 function isTooIntense(dip: Dip): boolean {
-  const horizontalG = getHorizontalRmsG(dip);
   const verticalG = getStandardDeviation(
     dip.frames.map((frame) => frame.verticalG),
   );
   const intensityG = Math.hypot(
-    horizontalG,
+    getHorizontalRmsG(dip),
     VERTICAL_INTENSITY_WEIGHT * verticalG,
   );
-  return (
-    horizontalG > MAX_HORIZONTAL_G ||
-    intensityG > MAX_INTENSITY_G_PER_M * getDepthM(dip)
-  );
+  return intensityG > MAX_INTENSITY_G_PER_M * getDepthM(dip);
 }
 
 /** Rejects movement along an arc: raising an arm, or bending at the waist. */

@@ -1,3 +1,4 @@
+import { getDifferences, getStandardDeviation } from "./statistics";
 import { FRAME_INTERVAL_SEC } from "./units";
 import type { VelocityFrame } from "./velocityHistory";
 
@@ -12,6 +13,11 @@ const RECENT_FRAME_COUNT = 8;
 const MIN_DESCENT_RATIO = 0.55;
 /** The user is nearly upright once the velocity has fallen to this fraction of its peak. */
 const MAX_FINAL_SPEED_RATIO = 0.3;
+/**
+ * The ascent's peak deceleration over the standard deviation of the dip's acceleration. It is about
+ * 1.4 in a squat, and under 0.3 for a velocity error that the drift filter is removing.
+ */
+const MIN_DECELERATION_RATIO = 0.4;
 
 // A return is measured short while it is still in progress, so these limits are well below 1.
 /** The chest rebounds by less than this after sitting down. */
@@ -20,6 +26,10 @@ const MAX_REBOUND_M = 0.16;
 const MIN_RETURN_RATIO = 0.42;
 /** A rebound is also much slower than the descent before it. */
 const MIN_RETURN_SPEED_RATIO = 0.35;
+/** A bounce off a seat or a mattress rises for at most 0.4 s. */
+const MAX_BOUNCE_FRAME_COUNT = 4;
+/** So brief an ascent loses little distance to the drift filter, and must be this much longer. */
+const BOUNCE_DISTANCE_FACTOR = 1.25;
 
 /** A descent, an optional pause and an ascent. Distances and speeds are positive. */
 export interface Dip {
@@ -87,14 +97,25 @@ function findLastDip(frames: readonly VelocityFrame[]): Dip | null {
 }
 
 function isAscentEnding({ frames, peakAscentMps }: Dip): boolean {
+  const velocitiesMps = frames.map((frame) => frame.velocityMps);
+  const changesMps = getDifferences(velocitiesMps);
+  const peakIndex = velocitiesMps.indexOf(peakAscentMps);
+  const maxDecreaseMps = -Math.min(...changesMps.slice(peakIndex));
   return (
-    (frames.at(-1)?.velocityMps ?? 0) <= MAX_FINAL_SPEED_RATIO * peakAscentMps
+    (velocitiesMps.at(-1) ?? 0) <= MAX_FINAL_SPEED_RATIO * peakAscentMps &&
+    maxDecreaseMps >= MIN_DECELERATION_RATIO * getStandardDeviation(changesMps)
   );
 }
 
 function hasReturned(dip: Dip): boolean {
+  const risingFrames = dip.frames.filter(
+    (frame) => frame.velocityMps > MAX_FINAL_SPEED_RATIO * dip.peakAscentMps,
+  );
+  const distanceFactor =
+    risingFrames.length > MAX_BOUNCE_FRAME_COUNT ? 1 : BOUNCE_DISTANCE_FACTOR;
+  const minAscentM = Math.min(MAX_REBOUND_M, MIN_RETURN_RATIO * dip.descentM);
   return (
-    dip.ascentM >= Math.min(MAX_REBOUND_M, MIN_RETURN_RATIO * dip.descentM) &&
+    dip.ascentM >= distanceFactor * minAscentM &&
     dip.peakAscentMps >= MIN_RETURN_SPEED_RATIO * dip.peakDescentMps
   );
 }

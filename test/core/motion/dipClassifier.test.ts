@@ -74,6 +74,23 @@ test.each([
     createDip(0.8, () => ({ horizontalG: 0.5 })),
   ],
   [
+    "a dip with strong horizontal acceleration in the descent only",
+    "other",
+    createDip(0.8, (index) => ({ horizontalG: index < 10 ? 0.5 : 0 })),
+  ],
+  [
+    "a dip with strong horizontal acceleration in the ascent only",
+    "squat",
+    createDip(0.8, (index) => ({ horizontalG: index > 10 ? 0.7 : 0 })),
+  ],
+  [
+    "a dip that accelerates downward at twice the rate of free fall",
+    "other",
+    createDip(0.8, (index) => ({
+      verticalG: -2 * Math.cos((Math.PI * index) / 10),
+    })),
+  ],
+  [
     "a dip that is too intense for its depth",
     "other",
     createDip(0.2, () => ({ horizontalG: 0.3 })),
