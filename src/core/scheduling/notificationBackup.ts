@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { alarmSchema } from "../../models/alarm";
+import { type Alarm, alarmSchema } from "../../models/alarm";
 import type { AppState, StoredState } from "../../models/appState";
 import { type PendingRing, pendingRingSchema } from "../../models/ring";
 import { timerRunSchema } from "../../models/timerRun";
@@ -20,8 +20,13 @@ const backupSchema = z.object({
 
 type Backup = z.infer<typeof backupSchema>;
 
-export function serializeBackup(state: AppState, ring: PendingRing): string {
-  return JSON.stringify(createBackup(state, ring));
+/** Returns a function that serializes the backup for a ring of `state`. */
+export function createBackupSerializer(
+  state: AppState,
+): (ring: PendingRing) => string {
+  const alarmsById = new Map(state.alarms.map((alarm) => [alarm.id, alarm]));
+  return (ring) =>
+    JSON.stringify(createBackup(state, ring, alarmsById.get(ring.sourceId)));
 }
 
 /** Adds the records that `notifications` back up and that `corruptFields` lost. */
@@ -63,8 +68,11 @@ export function restoreFromBackups(
 }
 
 /** Omits the fields that change without an edit, because a changed backup is rescheduled. */
-function createBackup(state: AppState, ring: PendingRing): Backup {
-  const alarm = state.alarms.find(({ id }) => id === ring.sourceId);
+function createBackup(
+  state: AppState,
+  ring: PendingRing,
+  alarm: Alarm | undefined,
+): Backup {
   if (alarm && ring.occurrenceDate !== null) {
     return {
       alarm: {

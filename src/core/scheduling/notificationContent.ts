@@ -10,7 +10,7 @@ import type {
 } from "../platform/notifications";
 import { getDueMs } from "../rings/ringTiming";
 import { getSound } from "../sounds/catalog";
-import { serializeBackup } from "./notificationBackup";
+import { createBackupSerializer } from "./notificationBackup";
 import type { PlannedNotification } from "./notificationSeries";
 
 /** Gives each planned notification its sound and its payload in the language of `t`. */
@@ -23,6 +23,7 @@ export function createScheduledNotifications(
   // ring's follow-ups share its payload, so each is built once.
   const texts: Record<string, NotificationText> = {};
   const payloads: Record<string, NotificationPayload> = {};
+  const serializeBackup = createBackupSerializer(state);
 
   function getRingText(ring: RingDetails): NotificationText {
     const key = `${ring.source}:${ring.target}:${ring.soundId}:${ring.label}`;
@@ -35,7 +36,7 @@ export function createScheduledNotifications(
       kind,
       group: ring.id,
       dueAtMs: getDueMs(ring),
-      backup: serializeBackup(state, ring),
+      backup: serializeBackup(ring),
     });
     return {
       id,

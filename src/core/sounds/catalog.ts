@@ -66,9 +66,12 @@ export const SOUNDS: readonly Sound<SoundId>[] = SOUND_GROUPS.flatMap((group) =>
   SOUND_IDS[group].map((id) => createSound(id, group)),
 );
 
+const SOUNDS_BY_ID = new Map<string, Sound<SoundId>>(
+  SOUNDS.map((sound) => [sound.id, sound]),
+);
 const DEFAULT_SOUND = createSound(DEFAULT_SOUND_ID, "melodic");
 
 /** Returns the default sound if `soundId` is not in the catalog. */
 export function getSound(soundId: string): Sound<SoundId> {
-  return SOUNDS.find((sound) => sound.id === soundId) ?? DEFAULT_SOUND;
+  return SOUNDS_BY_ID.get(soundId) ?? DEFAULT_SOUND;
 }

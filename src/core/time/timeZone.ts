@@ -29,6 +29,9 @@ export function getEpochMs(
     Date.parse(date) + time.hour * HOUR_MS + time.minute * MINUTE_MS;
   const earlierOffsetMs = getUtcOffsetMs(wallMs - DAY_MS, timeZone);
   const laterOffsetMs = getUtcOffsetMs(wallMs + DAY_MS, timeZone);
+  if (earlierOffsetMs === laterOffsetMs) {
+    return wallMs - earlierOffsetMs;
+  }
   const isInEffect = (offsetMs: number): boolean =>
     getUtcOffsetMs(wallMs - offsetMs, timeZone) === offsetMs;
 
