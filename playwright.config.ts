@@ -12,6 +12,8 @@ export default defineConfig({
   globalSetup: "./e2e/support/buildBundle.ts",
   forbidOnly: isCi,
   fullyParallel: true,
+  // The app's clock runs in real time, so a stalled machine can outlast a snackbar.
+  retries: isCi ? 1 : 0,
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -49,6 +49,7 @@ export function MoreStatesSection(): ReactElement {
       <Section title="Storage">
         <ConditionCheckbox conditionId="writesFail" />
         <ConditionCheckbox conditionId="readsFail" />
+        <ConditionCheckbox conditionId="storageSlow" />
         <button
           onClick={() => overwriteRecord(getStateKey("alarms"), TRUNCATED_JSON)}
         >

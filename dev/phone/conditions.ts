@@ -10,6 +10,7 @@ export const CONDITION_LABELS = {
   batteryDenied: "Optimise battery use",
   writesFail: "Failing writes",
   readsFail: "Unreadable storage",
+  storageSlow: "Slow storage",
   schedulerFails: "Failing scheduler",
   soundsFail: "Failing sounds",
   sensorSilent: "Silent sensor",
@@ -17,6 +18,8 @@ export const CONDITION_LABELS = {
   twelveHourClock: "12-hour clock",
   largeFont: "200% font",
 };
+
+const SLOW_STORAGE_LATENCY_MS = 12_000;
 
 export type ConditionId = keyof typeof CONDITION_LABELS;
 
@@ -44,6 +47,9 @@ export function applyConditions(
   scheduler.scheduleFault = conditions.has("schedulerFails") ? "reject" : null;
   storage.failsWrites = conditions.has("writesFail");
   storage.failsReads = conditions.has("readsFail");
+  storage.latencyMs = conditions.has("storageSlow")
+    ? SLOW_STORAGE_LATENCY_MS
+    : 0;
   motion.setAvailable(!conditions.has("sensorRemoved"));
   locale.preferences.uses24HourClock = !conditions.has("twelveHourClock");
 }

@@ -11,6 +11,11 @@ import type { ScreenState } from "./screenState";
 const EVENING = { now: "2027-01-10T23:18:00.000Z", state: { alarms: ALARMS } };
 
 export const ALARM_STATES: ScreenState[] = [
+  {
+    name: "splash",
+    setup: { conditions: ["storageSlow"] },
+    getExpectedText: (t) => t("common.loading"),
+  },
   { name: "onboarding", setup: {}, getExpectedText: (t) => t("safety.title") },
   {
     name: "alarms-empty",

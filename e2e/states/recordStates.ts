@@ -46,6 +46,15 @@ export const RECORD_STATES: ScreenState[] = [
     getExpectedText: (t) => t("records.noSessions"),
   },
   {
+    name: "records-loading",
+    setup: NOON,
+    async enter({ panel, press, t }) {
+      await panel.setCondition("storageSlow", true);
+      await press(t("tabs.records"), "tab");
+    },
+    getExpectedText: (t) => t("common.loading"),
+  },
+  {
     name: "records-load-failed",
     setup: NOON,
     async enter({ panel, press, t }) {

@@ -1,6 +1,6 @@
 import { createWakeUpRing } from "../../src/core/rings/createRing";
 import type { SquatSession } from "../../src/models/session";
-import { createSession } from "../../test/fakes/factories";
+import { createAlarms, createSession } from "../../test/fakes/factories";
 import { readEmergencyCode } from "../support/emergencyCode";
 import { HISTORY, LONGEST_LABEL } from "./sampleRecords";
 import type { ScreenState } from "./screenState";
@@ -64,6 +64,18 @@ export const SESSION_STATES: ScreenState[] = [
     name: "ringing-wake-up-check",
     setup: createRingingSetup({ isWakeUpCheck: true }),
     getExpectedText: (t) => t("wakeUpCheck.unanswered"),
+  },
+  {
+    name: "ringing-queued",
+    setup: {
+      now: NOW,
+      state: {
+        alarms: createAlarms(1),
+        session: createChallengeSetup({ target: 1 }).state?.session,
+      },
+    },
+    enter: performSquat,
+    getExpectedText: (t) => t("session.queued"),
   },
   {
     name: "challenge-1-squat",

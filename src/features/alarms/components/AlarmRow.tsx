@@ -101,7 +101,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   label: { marginRight: 64 },
-
   badge: {
     alignSelf: "flex-start",
     flexDirection: "row",
