@@ -1,6 +1,9 @@
 import { atom } from "jotai";
 
-import type { PermissionId } from "../core/scheduling/permissions";
+import {
+  canShowPrompt,
+  type PermissionId,
+} from "../core/scheduling/permissions";
 import { permissionsAtom } from "./faultAtoms";
 import { runtimeAtom } from "./runtimeAtoms";
 import { showSnackbarAtom } from "./snackbarAtoms";
@@ -10,9 +13,7 @@ export const requestPermissionAtom = atom(
   null,
   async (get, set, id: PermissionId): Promise<void> => {
     const { services, i18n, reconcile } = get(runtimeAtom);
-    const canPrompt =
-      id === "notifications" &&
-      get(permissionsAtom)?.notificationStatus === "undetermined";
+    const canPrompt = canShowPrompt(get(permissionsAtom), id);
     try {
       await (canPrompt
         ? services.scheduler.requestPermission()

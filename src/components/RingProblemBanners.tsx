@@ -5,7 +5,11 @@ import { useTranslation } from "react-i18next";
 import { permissionsAtom, ringProblemsAtom } from "../atoms/faultAtoms";
 import { requestPermissionAtom } from "../atoms/requestPermissionAtom";
 import { runtimeAtom } from "../atoms/runtimeAtoms";
-import { isBlocking, type RingProblem } from "../core/scheduling/permissions";
+import {
+  canShowPrompt,
+  isBlocking,
+  type RingProblem,
+} from "../core/scheduling/permissions";
 import { Banner } from "./Banner";
 import type { IconName } from "./Icon";
 
@@ -29,8 +33,7 @@ export function RingProblemBanners({
   const { reconcile } = useAtomValue(runtimeAtom);
   const requestPermission = useSetAtom(requestPermissionAtom);
   const problems = useAtomValue(ringProblemsAtom);
-  const canPrompt =
-    useAtomValue(permissionsAtom)?.notificationStatus === "undetermined";
+  const permissions = useAtomValue(permissionsAtom);
 
   function getAction(problem: RingProblem): {
     label: string;
@@ -40,10 +43,9 @@ export function RingProblemBanners({
       return { label: t("common.retry"), onPress: reconcile };
     }
     return {
-      label:
-        problem === "notifications" && canPrompt
-          ? t("alarmCheck.allow")
-          : t("common.openSettings"),
+      label: canShowPrompt(permissions, problem)
+        ? t("alarmCheck.allow")
+        : t("common.openSettings"),
       onPress: () => requestPermission(problem),
     };
   }

@@ -3,13 +3,14 @@ import {
   getIdleDeadlineMs,
   IDLE_WARNING_MS,
 } from "../../core/session/reduceSession";
+import { playCue } from "../../core/sounds/cues";
 import type { Snapshot } from "../../core/state/stateQueue";
 import type { SquatSession } from "../../models/session";
 import type { CueId } from "../../models/sound";
 
-/** Reports progress by touch and sound, because the screen faces the chest during squats. */
+/** Plays the cue, if any, for the change from `previous` to `snapshot`. */
 export function playSessionCue(
-  { haptics, sound }: Services,
+  services: Services,
   previous: Snapshot,
   snapshot: Snapshot,
   endedSession: SquatSession | undefined,
@@ -19,8 +20,7 @@ export function playSessionCue(
       ? "finish"
       : getProgressCue(previous, snapshot);
   if (cueId) {
-    haptics.playCue(cueId);
-    sound.playCue(cueId);
+    playCue(services, cueId);
   }
 }
 

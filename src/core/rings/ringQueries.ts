@@ -13,12 +13,17 @@ export function getAudibleRing(
   return state.pendingRings.find((ring) => isDue(ring, nowMs)) ?? null;
 }
 
+/** At most one wake-up check is pending. */
+export function findWakeUpCheck(rings: PendingRing[]): PendingRing | undefined {
+  return rings.find((ring) => ring.isWakeUpCheck);
+}
+
 /** Returns the wake-up check that is waiting for an answer. */
 export function getWakeUpPrompt(
   state: AppState,
   nowMs: number,
 ): PendingRing | null {
-  const ring = state.pendingRings.find(({ isWakeUpCheck }) => isWakeUpCheck);
+  const ring = findWakeUpCheck(state.pendingRings);
   if (!ring || state.session) {
     return null;
   }

@@ -37,3 +37,13 @@ export async function readPermissions({
 export function isBlocking(problem: RingProblem): boolean {
   return BLOCKING_PROBLEMS.includes(problem);
 }
+
+/** Whether the system can still show its own prompt for `id`. */
+export function canShowPrompt(
+  permissions: Permissions | null,
+  id: PermissionId,
+): boolean {
+  return (
+    id === "notifications" && permissions?.notificationStatus === "undetermined"
+  );
+}

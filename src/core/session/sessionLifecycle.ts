@@ -8,6 +8,7 @@ import {
   createWakeUpRing,
   pickRingDetails,
 } from "../rings/createRing";
+import { findWakeUpCheck } from "../rings/ringQueries";
 import { isDue, sortByDueTime } from "../rings/ringTiming";
 import { toInstant } from "../time/instant";
 import { getLocalDate } from "../time/timeZone";
@@ -124,9 +125,7 @@ function listNextWakeUpCheck(
   session: SquatSession,
   nowMs: number,
 ): PendingRing[] {
-  const details = session.hasWakeUpCheck
-    ? session
-    : rings.find((ring) => ring.isWakeUpCheck);
+  const details = session.hasWakeUpCheck ? session : findWakeUpCheck(rings);
   return details && session.state === "completed"
     ? [createWakeUpRing(details, nowMs)]
     : [];

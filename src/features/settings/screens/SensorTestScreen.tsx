@@ -12,6 +12,7 @@ import { SquattingFigure } from "../../../components/scene/SquattingFigure";
 import { SunriseScene } from "../../../components/scene/SunriseScene";
 import { SquatHint } from "../../../components/SquatHint";
 import { Text } from "../../../components/Text";
+import { playCue } from "../../../core/sounds/cues";
 import { useRepCounting } from "../../../hooks/useRepCounting";
 import { useServices } from "../../../hooks/useServices";
 import { DEFAULT_SQUAT_TARGET } from "../../../models/fields";
@@ -20,13 +21,12 @@ import { SensitivitySlider } from "../components/SensitivitySlider";
 
 export function SensorTestScreen(): ReactElement {
   const { t } = useTranslation();
-  const { haptics, sound } = useServices();
+  const services = useServices();
   const [reps, setReps] = useState(0);
   const { depthM, isSensorAvailable, wasLastDipShallow } = useRepCounting(
     () => {
       setReps((count) => count + 1);
-      haptics.playCue("rep");
-      sound.playCue("rep");
+      playCue(services, "rep");
     },
   );
 
