@@ -1,6 +1,7 @@
 import { createWakeUpRing } from "../../src/core/rings/createRing";
 import {
   createAlarm,
+  createAlarms,
   createSession,
   NOW,
   NOW_MS,
@@ -111,13 +112,7 @@ export const ALARM_STATES: ScreenState[] = [
     name: "alarms-limit",
     setup: {
       state: {
-        alarms: Array.from({ length: 100 }, (_, index) =>
-          createAlarm({
-            id: `alarm-${index}`,
-            hour: 7 + (index % 10),
-            minute: Math.floor(index / 2),
-          }),
-        ),
+        alarms: createAlarms(100),
       },
     },
     enter: ({ press, t }) => press(t("alarms.add")),

@@ -4,7 +4,7 @@ import type {
 } from "../../src/core/platform/notifications";
 import type { Alarm, AlarmDraft } from "../../src/models/alarm";
 import { type AppState, INITIAL_STATE } from "../../src/models/appState";
-import type { PendingRing } from "../../src/models/ring";
+import type { PendingRing, RingDetails } from "../../src/models/ring";
 import type { SquatSession } from "../../src/models/session";
 import { DEFAULT_SETTINGS, type Settings } from "../../src/models/settings";
 import type { TimerRun } from "../../src/models/timerRun";
@@ -82,18 +82,22 @@ export function createNotification(
   };
 }
 
+const RING_DETAILS: RingDetails = {
+  source: "alarm",
+  sourceId: "alarm-1",
+  label: "",
+  target: 5,
+  soundId: "morning_bells",
+  hasWakeUpCheck: false,
+};
+
 /** The ring of the default alarm. */
 export function createPendingRing(
   overrides: Partial<PendingRing> = {},
 ): PendingRing {
   return {
     id: "alarm:alarm-1:2027-01-11",
-    source: "alarm",
-    sourceId: "alarm-1",
-    label: "",
-    target: 5,
-    soundId: "morning_bells",
-    hasWakeUpCheck: false,
+    ...RING_DETAILS,
     createdAt: "2027-01-11T07:00:00.000Z",
     dueAt: "2027-01-11T07:00:00.000Z",
     occurrenceDate: "2027-01-11",
@@ -107,12 +111,7 @@ export function createSession(
 ): SquatSession {
   return {
     id: "session-1",
-    source: "alarm",
-    sourceId: "alarm-1",
-    label: "",
-    target: 5,
-    soundId: "morning_bells",
-    hasWakeUpCheck: false,
+    ...RING_DETAILS,
     isWakeUpCheck: false,
     reps: 0,
     state: "ringing",

@@ -190,10 +190,7 @@ test("shows a missed alarm until it is dismissed", async () => {
 });
 
 test("refuses a 101st alarm", async () => {
-  const alarms = Array.from({ length: 100 }, (_, index) =>
-    createAlarm({ id: `alarm-${index}` }),
-  );
-  await renderApp({ state: { alarms } });
+  await renderApp({ state: { alarms: createAlarms(100) } });
 
   await pressButton("Add alarm");
 

@@ -8,14 +8,17 @@ import notifee, {
 
 import { scheduler } from "../../../../src/core/platform/adapters/scheduler.android";
 import { nativeAlarm } from "../support/nativeAlarmMock";
-import { DUE_AT_MS, PAYLOAD } from "../support/notificationFixtures";
+import {
+  DUE_AT_MS,
+  PAYLOAD,
+  WAKE_UP_PAYLOAD,
+} from "../support/notificationFixtures";
 
 jest.mock("react-native-notify-kit", () =>
   require("react-native-notify-kit/jest-mock"),
 );
 
 const library = jest.mocked(notifee);
-const WAKE_UP_PAYLOAD = { ...PAYLOAD, kind: "wakeUpCheck" } as const;
 
 function getLastNotification() {
   return library.createTriggerNotification.mock.lastCall?.[0];

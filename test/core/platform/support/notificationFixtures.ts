@@ -21,3 +21,5 @@ export function createLibraryNotification(
 ): Notification {
   return { id, data: { ...PAYLOAD, group, dueAtMs: "1800000000000" } };
 }
+
+export const WAKE_UP_PAYLOAD = { ...PAYLOAD, kind: "wakeUpCheck" } as const;
